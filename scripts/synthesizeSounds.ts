@@ -13,7 +13,7 @@ interface Tone {
 /**
  * The fundamentals lie between 1.3 and 2.7 kHz: above the noise of water and
  * pumps, where hearing is most sensitive and a phone speaker is efficient.
- * The keys are file names, which must be valid Android resource names.
+ * The keys are file names.
  */
 const SOUNDS: Record<string, Tone[]> = {
   countdown: [{frequencyHz: 1319, durationMs: 120}],
