@@ -7,8 +7,5 @@ export function describeDiagnostic({
   lineNumber,
   params,
 }: Diagnostic): string {
-  return translate(
-    `workoutDiagnostics.${code}`,
-    lineNumber === null ? params : {...params, lineNumber},
-  );
+  return translate(`workoutDiagnostics.${code}`, {...params, lineNumber});
 }

@@ -1,0 +1,140 @@
+import {MIN_TOTAL_DISTANCE} from '../set/distances';
+import {findSetHead} from '../set/findSetHead';
+import {findRepeatHead} from '../set/setHead';
+import {hasMarkedInterval} from '../set/timePhrases';
+import type {Token} from '../tokens/tokenize';
+import {
+  getNumber,
+  includesOneOf,
+  isAttached,
+  isNumeric,
+  isOneOf,
+  isWord,
+  omitBracketed,
+} from '../tokens/tokenQueries';
+import {
+  createVocabulary,
+  LABEL_WORDS,
+  REST_WORDS,
+  SECTION_WORDS,
+  UNITS,
+} from '../tokens/vocabulary';
+import {hasDate} from './dates';
+
+const MAX_TITLE_WORDS = 4;
+
+const TOTAL_WORDS = createVocabulary('total totals subtotal yardage');
+const AMOUNT_WORDS = createVocabulary(
+  'grand sub set workout distance time approx about',
+  TOTAL_WORDS,
+  UNITS,
+);
+/** Words that name a whole practice or the people in it. */
+const PRACTICE_WORDS = createVocabulary(`
+  workout practice session training week day morning afternoon evening masters
+  squad team club group senior seniors junior juniors coach pool course
+`);
+const SUBTOTAL_TITLES = createVocabulary('main mainset set preset');
+const ONE_WORD_TITLES = createVocabulary(`
+  kick pull drill drills sprint sprints technique speed endurance aerobic
+  threshold down
+`);
+const TITLE_MARKS = createVocabulary('# =');
+const TITLE_ENDINGS = createVocabulary(': , ( .');
+
+/** True when the only words of `tokens` are units and the like: `900 yds, 11:15 min`. */
+export function hasOnlyAmounts(tokens: Token[]): boolean {
+  return tokens.every(token =>
+    isWord(token) ? isOneOf(token, AMOUNT_WORDS) : token.text !== '@',
+  );
+}
+
+/** True for `Total: 3,200 yards`, `2800 total` and `(1500 total)`. */
+export function isTotal(tokens: Token[]): boolean {
+  const index = tokens.findIndex(token => isOneOf(token, TOTAL_WORDS));
+  return (
+    index >= 0 &&
+    tokens[index].isBracketed === tokens[0].isBracketed &&
+    hasOnlyAmounts(tokens.slice(0, index)) &&
+    !includesOneOf(tokens, LABEL_WORDS) &&
+    !findRepeatHead(tokens) &&
+    !hasMarkedInterval(tokens)
+  );
+}
+
+/** True for a long distance and nothing else, such as `3100 meters`. */
+export function isUnlabeledTotal(tokens: Token[]): boolean {
+  return (
+    getNumber(tokens.find(isNumeric)) >= 2 * MIN_TOTAL_DISTANCE &&
+    hasOnlyAmounts(tokens)
+  );
+}
+
+/** The words before the first number or punctuation mark. */
+function getLeadingWords(tokens: Token[]): Token[] {
+  const end = tokens.findIndex(
+    token =>
+      isNumeric(token) ||
+      isOneOf(token, TITLE_ENDINGS) ||
+      (token.text === '-' && token.hasSpaceBefore),
+  );
+  return (end < 0 ? tokens : tokens.slice(0, end)).filter(isWord);
+}
+
+/** True when `tokens` starts with the name of a part of a practice: `Cool down: 200`. */
+export function startsWithSection(tokens: Token[]): boolean {
+  const words = getLeadingWords(tokens);
+  return (
+    words.length <= MAX_TITLE_WORDS &&
+    includesOneOf(words, SECTION_WORDS) &&
+    !includesOneOf(words, REST_WORDS)
+  );
+}
+
+/** True for `Main set: 1600` and `Kick set - 20 min`. */
+function isSectionWithSubtotal(tokens: Token[]): boolean {
+  return (
+    startsWithSection(tokens) &&
+    includesOneOf(getLeadingWords(tokens), SUBTOTAL_TITLES) &&
+    hasOnlyAmounts(tokens.slice(tokens.findIndex(isNumeric)))
+  );
+}
+
+/** True for a title whose numbers could pass for a set: `Jan 25`, `60 minute practice`. */
+export function isNumberedTitle(lineTokens: Token[]): boolean {
+  if (findRepeatHead(lineTokens)) {
+    return false;
+  }
+  const tokens = omitBracketed(lineTokens);
+  const isDated = hasDate(tokens);
+  if (!isDated && !includesOneOf(tokens, PRACTICE_WORDS)) {
+    return isSectionWithSubtotal(tokens);
+  }
+  const head = findSetHead(tokens);
+  if (!head) {
+    return !includesOneOf(tokens, REST_WORDS);
+  }
+  const isShortSwim = head.distances[0] < MIN_TOTAL_DISTANCE;
+  return isDated
+    ? !(
+        isShortSwim &&
+        isOneOf(tokens[head.end], LABEL_WORDS) &&
+        head.distances[0] > 31
+      )
+    : !(
+        hasMarkedInterval(tokens) ||
+        (isShortSwim && tokens[head.end]?.text !== 'pool')
+      );
+}
+
+/** True when `tokens`, which is not a set, has the form of a title. */
+export function isTitle(tokens: Token[]): boolean {
+  const words = omitBracketed(tokens).filter(isWord);
+  const isRepNumber = isNumeric(tokens[1]) && isAttached(tokens[1]);
+  const hasTitleForm =
+    (isOneOf(tokens[0], TITLE_MARKS) && !isRepNumber) ||
+    tokens.at(-1)?.text === ':' ||
+    startsWithSection(tokens) ||
+    (words.length === 1 && isOneOf(tokens[0], ONE_WORD_TITLES));
+  return hasTitleForm && !hasMarkedInterval(tokens);
+}

@@ -1,0 +1,84 @@
+import {POOL_LENGTH} from '../set/distances';
+import type {Token} from '../tokens/tokenize';
+import {getNumber, isOneOf, skipTokens} from '../tokens/tokenQueries';
+import {createVocabulary, MULTIPLIERS} from '../tokens/vocabulary';
+import type {LaneSelection} from '../types';
+
+export interface LanePrefix {
+  lanes: LaneSelection;
+  end: number;
+}
+
+const LANE_LETTERS = [...'abcdefgh'];
+const LANE_NOUNS = createVocabulary('lane lanes ln group groups grp');
+const EVERY_LANE_WORDS = createVocabulary('all everyone everybody');
+const RANGE_SEPARATORS = createVocabulary('- to');
+const LANE_SEPARATORS = createVocabulary(', & and / +', RANGE_SEPARATORS);
+const PREFIX_ENDINGS = createVocabulary(': - = ,');
+
+/** The 0-based lane that a number or a letter names, or null. */
+function readLaneIndex(token: Token | undefined): number | null {
+  const laneNumber = getNumber(token);
+  if (Number.isInteger(laneNumber) && laneNumber < POOL_LENGTH) {
+    return laneNumber - 1;
+  }
+  const letterIndex = LANE_LETTERS.indexOf(token?.text ?? '');
+  return letterIndex < 0 ? null : letterIndex;
+}
+
+/** The lane after the separator at `index`. Null in `Lane 1 - 4 x 100`, where a set follows. */
+function readNextLaneIndex(tokens: Token[], index: number): number | null {
+  const separator = tokens[index];
+  if (!isOneOf(separator, LANE_SEPARATORS)) {
+    return null;
+  }
+  const suffix = tokens[index + 2];
+  const isDash = separator.text === '-' && separator.hasSpaceBefore;
+  const startsSet = isDash
+    ? suffix !== undefined && suffix.text !== ':'
+    : isOneOf(suffix, MULTIPLIERS);
+  return startsSet ? null : readLaneIndex(tokens[index + 1]);
+}
+
+/** Reads `2`, `B`, `1-3` or `1, 2 & 4` at `start`. */
+function readLaneList(tokens: Token[], start: number): LanePrefix | null {
+  const lanes = new Set<number>();
+  let end = start + 1;
+  let laneIndex = readLaneIndex(tokens[start]);
+  while (laneIndex !== null) {
+    lanes.add(laneIndex);
+    const nextIndex = readNextLaneIndex(tokens, end);
+    if (nextIndex === null) {
+      return {lanes: [...lanes], end};
+    }
+    if (isOneOf(tokens[end], RANGE_SEPARATORS)) {
+      for (let index = laneIndex; index < nextIndex; index++) {
+        lanes.add(index);
+      }
+    }
+    laneIndex = nextIndex;
+    end += 2;
+  }
+  return null;
+}
+
+function readLaneName(tokens: Token[]): LanePrefix | null {
+  const [first, second] = tokens;
+  if (isOneOf(first, LANE_NOUNS)) {
+    return readLaneList(tokens, second?.text === '#' ? 2 : 1);
+  }
+  const end = isOneOf(second, LANE_NOUNS) ? 2 : 1;
+  const isName =
+    tokens[end]?.text === ':' || (end === 2 && tokens.length === 2);
+  if (isName && isOneOf(first, EVERY_LANE_WORDS)) {
+    return {lanes: null, end};
+  }
+  const letterIndex = LANE_LETTERS.indexOf(first.text);
+  return isName && letterIndex >= 0 ? {lanes: [letterIndex], end} : null;
+}
+
+/** Reads `Lane 2:`, `Groups 1-2:`, `B:` or `All lanes:` at the start of a line. */
+export function readLanePrefix(tokens: Token[]): LanePrefix | null {
+  const name = readLaneName(tokens);
+  return name && {...name, end: skipTokens(tokens, name.end, PREFIX_ENDINGS)};
+}

@@ -1,0 +1,122 @@
+import {parseDuration} from '../../clockText';
+import type {Token} from '../tokens/tokenize';
+import {
+  getNumber,
+  isAttached,
+  isNumeric,
+  isOneOf,
+  isWord,
+} from '../tokens/tokenQueries';
+import {
+  createVocabulary,
+  MINUTE_UNITS,
+  NUMBER_WORDS,
+  SECOND_UNITS,
+} from '../tokens/vocabulary';
+
+export interface Duration {
+  /** NaN when the time is malformed, as `1:75` is. Can be fractional. */
+  seconds: number;
+  /** A `bare` number is read as seconds here; its context can make it minutes. */
+  form: 'bare' | 'clock' | 'minutes' | 'seconds';
+  end: number;
+}
+
+export const SECONDS_PER_MINUTE = 60;
+/** `2m` is minutes, and `15m` is meters. */
+const MAX_ABBREVIATED_MINUTES = 9;
+
+const TIME_UNITS = createVocabulary('m', MINUTE_UNITS, SECOND_UNITS);
+const SINGLE_MINUTE_WORDS = createVocabulary('the a every');
+/** A colon, and the keys that are hit in its place. */
+const CLOCK_SEPARATORS = createVocabulary(': . ; l');
+
+function parseClock(text: string): number {
+  const [clockText, fraction = '0'] = text.includes(':')
+    ? text.split('.')
+    : [text.replace(/\D/, ':')];
+  const [seconds, minutes, hours = 0] = clockText
+    .split(':')
+    .map(Number)
+    .reverse();
+  const totalMinutes = hours * 60 + minutes;
+  return totalMinutes > 0 && seconds >= SECONDS_PER_MINUTE
+    ? NaN
+    : totalMinutes * SECONDS_PER_MINUTE + seconds + Number(`0.${fraction}`);
+}
+
+/** Completes a duration in minutes with the seconds at `start`, as in `1 min 30`. */
+function readTrailingSeconds(
+  tokens: Token[],
+  start: number,
+  minutes: number,
+): Duration {
+  const index = tokens[start]?.text === 'and' ? start + 1 : start;
+  const seconds = getNumber(tokens[index]);
+  const hasUnit = isOneOf(tokens[index + 1], SECOND_UNITS);
+  const startsPhrase = !isAttached(tokens[index]) && isWord(tokens[index + 1]);
+  const minutesSec = minutes * SECONDS_PER_MINUTE;
+  if (seconds < SECONDS_PER_MINUTE && (hasUnit || !startsPhrase)) {
+    const end = index + (hasUnit ? 2 : 1);
+    return {seconds: minutesSec + seconds, form: 'minutes', end};
+  }
+  return {seconds: minutesSec, form: 'minutes', end: start};
+}
+
+/** Reads `35 sec`, `12-minute`, `two minutes` or `1m30s`. */
+function readUnitDuration(tokens: Token[], start: number): Duration | null {
+  const value =
+    NUMBER_WORDS.get(tokens[start].text) ?? getNumber(tokens[start]);
+  if (Number.isNaN(value)) {
+    return null;
+  }
+  const unitIndex = tokens[start + 1]?.text === '-' ? start + 2 : start + 1;
+  const unit = tokens[unitIndex];
+  if (isOneOf(unit, SECOND_UNITS)) {
+    return {seconds: value, form: 'seconds', end: unitIndex + 1};
+  }
+  const isMinutes =
+    isOneOf(unit, MINUTE_UNITS) ||
+    (unit?.text === 'm' && value <= MAX_ABBREVIATED_MINUTES);
+  return isMinutes ? readTrailingSeconds(tokens, unitIndex + 1, value) : null;
+}
+
+function readBareDuration(tokens: Token[], start: number): Duration {
+  const separator = tokens[start + 1];
+  const isMalformedClock =
+    isOneOf(separator, CLOCK_SEPARATORS) &&
+    isAttached(separator) &&
+    isNumeric(tokens[start + 2]) &&
+    isAttached(tokens[start + 2]);
+  if (isMalformedClock) {
+    return {seconds: NaN, form: 'bare', end: start + 3};
+  }
+  const value = getNumber(tokens[start]);
+  const seconds = Number.isInteger(value)
+    ? parseDuration(tokens[start].text)
+    : value;
+  return {seconds: seconds ?? NaN, form: 'bare', end: start + 1};
+}
+
+/** Reads the one duration at `start`. Any number can be one. */
+export function readDuration(tokens: Token[], start: number): Duration | null {
+  if (start >= tokens.length) {
+    return null;
+  }
+  const {kind, text} = tokens[start];
+  if (kind === 'clock') {
+    const end = isOneOf(tokens[start + 1], TIME_UNITS) ? start + 2 : start + 1;
+    return {seconds: parseClock(text), form: 'clock', end};
+  }
+  const isSingleMinute =
+    kind === 'word' &&
+    MINUTE_UNITS.has(text) &&
+    isOneOf(tokens[start - 1], SINGLE_MINUTE_WORDS);
+  if (isSingleMinute) {
+    return readTrailingSeconds(tokens, start + 1, 1);
+  }
+  return (
+    readUnitDuration(tokens, start) ??
+    (kind === 'number' ? readBareDuration(tokens, start) : null)
+  );
+}

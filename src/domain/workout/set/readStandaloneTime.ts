@@ -1,0 +1,70 @@
+import type {Token} from '../tokens/tokenize';
+import {
+  includesOneOf,
+  isLineEnd,
+  isWord,
+  omitBracketed,
+} from '../tokens/tokenQueries';
+import {createVocabulary, SWIM_WORDS} from '../tokens/vocabulary';
+import {createTiming, selectCodes, type SetTiming} from './setTiming';
+import {isBareList} from './timeLists';
+import {findTimePhrases, type TimePhrase} from './timePhrases';
+
+/** A time after more words than this is part of a sentence. */
+const MAX_LEADING_WORDS = 4;
+
+const PER_REP_WORDS = createVocabulary('each every between per');
+const PER_ROUND_WORDS = createVocabulary('round rounds set sets');
+
+function isRestSet(
+  tokens: Token[],
+  {start, list, isBracketed}: TimePhrase,
+): boolean {
+  const isRoundNumber = tokens[start].text === 'r' && isBareList(list);
+  const isPerRep =
+    includesOneOf(tokens, PER_REP_WORDS) &&
+    !includesOneOf(tokens, PER_ROUND_WORDS);
+  const isRemark = isBracketed && omitBracketed(tokens).length > 0;
+  return !isRoundNumber && !isPerRep && !isRemark;
+}
+
+function isTimedSwim(tokens: Token[], phrase: TimePhrase): boolean {
+  const {start, end, list, role, isBracketed} = phrase;
+  if (isBracketed || tokens[start].text === 'at') {
+    return false;
+  }
+  const hasSwimWord = includesOneOf(tokens, SWIM_WORDS);
+  const {form} = list.durations[0];
+  if (role === 'interval' || form === 'clock' || form === 'bare') {
+    // "5:30" and "5:30-7:00" are as often the time of the practice.
+    return hasSwimWord && !list.hasRange;
+  }
+  return hasSwimWord || start === 0 || isLineEnd(tokens, end);
+}
+
+/**
+ * Reads a line that has a time but no reps and no distance, such as
+ * `rest 1:00` or `12 minute warm-up`. Null when the line is not a set.
+ */
+export function readStandaloneTime(tokens: Token[]): SetTiming | null {
+  const [phrase, ...others] = findTimePhrases(tokens);
+  if (
+    !phrase ||
+    tokens.slice(0, phrase.start).filter(isWord).length > MAX_LEADING_WORDS
+  ) {
+    return null;
+  }
+  const isSet =
+    phrase.role === 'rest'
+      ? isRestSet(tokens, phrase)
+      : isTimedSwim(tokens, phrase);
+  if (!isSet) {
+    return null;
+  }
+  const timing = createTiming(tokens, phrase);
+  const codes = selectCodes({
+    missingReps: phrase.role === 'interval',
+    severalTimes: others.some(({isBracketed}) => !isBracketed),
+  });
+  return {...timing, codes: [...timing.codes, ...codes]};
+}

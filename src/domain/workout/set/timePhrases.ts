@@ -1,0 +1,179 @@
+import type {Token} from '../tokens/tokenize';
+import {
+  getNumber,
+  isAttached,
+  isLineEnd,
+  isOneOf,
+  isWord,
+  skipTokens,
+  type TokenRange,
+} from '../tokens/tokenQueries';
+import {
+  BREAK_WORDS,
+  createVocabulary,
+  DISTANCE_UNITS,
+  PACE_WORDS,
+  REST_WORDS,
+} from '../tokens/vocabulary';
+import {isPoolDistance} from './distances';
+import {readDuration} from './durations';
+import {
+  isBareList,
+  isPerDistanceSuffix,
+  readTimeList,
+  type TimeList,
+} from './timeLists';
+
+type TimeRole = 'interval' | 'rest' | 'unmarked';
+
+/** A time and the words around it that give it its role. */
+export interface TimePhrase extends TokenRange {
+  role: TimeRole;
+  list: TimeList;
+  isBracketed: boolean;
+}
+
+const INTERVAL_NOUNS = createVocabulary(
+  'interval intervals int sendoff send cycle turnaround',
+);
+const INTERVAL_MARKERS = createVocabulary('@ on at off every', INTERVAL_NOUNS);
+/** The words of an interval phrase, which are kept out of the note. */
+const INTERVAL_WORDS = createVocabulary(
+  '- leave leaving go going',
+  INTERVAL_MARKERS,
+);
+const INTERVAL_SUFFIXES = createVocabulary('- off', INTERVAL_NOUNS);
+const PREFIX_FILLERS = createVocabulary('the a an of for about approx : = ~');
+const SUFFIX_FILLERS = createVocabulary('of extra');
+const REST_PREFIXES = createVocabulary('break pause', REST_WORDS);
+
+/** Words before a time that is a goal or a result. */
+const GOAL_PREFIXES = createVocabulary(`
+  in hold holding held under sub goal target aim avg average averaging than
+  went base best pb css + <
+`);
+/** Words after a time that is a pace, a gap or a time of day. */
+const NON_INTERVAL_SUFFIXES = createVocabulary(
+  'pace base faster slower apart behind am pm',
+);
+/** Words after a bare number that counts something other than time. */
+const COUNT_SUFFIXES = createVocabulary(
+  `% percent effort bpm hr rpe spm race goal speed strokes kicks breaths cycles
+  sides st nd rd th x p 's`,
+  DISTANCE_UNITS,
+  PACE_WORDS,
+);
+const BREATHING_WORDS = createVocabulary('breathe breath breathing every');
+
+function isPaceOrTimeOfDay(tokens: Token[], {end}: TimeList): boolean {
+  return (
+    isOneOf(tokens[end], NON_INTERVAL_SUFFIXES) ||
+    isPerDistanceSuffix(tokens, end) ||
+    (tokens[end]?.text === 'per' && tokens[end + 1]?.kind === 'number')
+  );
+}
+
+/** True for the numbers of `at 85%`, `@ 200 IM pace` and `breathe on 3`. */
+function isCount(tokens: Token[], list: TimeList): boolean {
+  const {start, end} = list;
+  return (
+    isBareList(list) &&
+    (isOneOf(tokens[end], COUNT_SUFFIXES) ||
+      (isWord(tokens[end]) && isOneOf(tokens[end + 1], PACE_WORDS)) ||
+      isOneOf(tokens[start - 1], BREATHING_WORDS) ||
+      (isOneOf(tokens[start - 2], BREATHING_WORDS) &&
+        tokens[start].text.length === 1))
+  );
+}
+
+/** True for the `25s` of `odd 25s fast`. */
+function isPluralDistance(tokens: Token[], {start}: TimeList): boolean {
+  return (
+    isPoolDistance(getNumber(tokens[start])) && tokens[start + 1]?.text === 's'
+  );
+}
+
+/** True when the rest word at `index` has a shorter time of its own: `on 1:30 rest :20`. */
+function hasOwnTime(tokens: Token[], index: number, list: TimeList): boolean {
+  const next = readDuration(tokens, index + 1);
+  return (
+    next !== null &&
+    next.seconds < list.durations[0].seconds &&
+    (next.form !== 'bare' || isLineEnd(tokens, next.end))
+  );
+}
+
+/** Null when `list` is neither an interval nor a rest, and cannot be one. */
+function classifyTime(
+  tokens: Token[],
+  list: TimeList,
+  headEnd: number | undefined,
+): (TokenRange & {role: TimeRole}) | null {
+  if (isPaceOrTimeOfDay(tokens, list) || isCount(tokens, list)) {
+    return null;
+  }
+  const {start, end} = list;
+  const prefixIndex = skipTokens(tokens, start - 1, PREFIX_FILLERS, -1);
+  const suffixIndex = skipTokens(tokens, end, SUFFIX_FILLERS);
+  const prefix = tokens[prefixIndex];
+  const suffix = tokens[suffixIndex];
+  const hasMarker =
+    isOneOf(prefix, INTERVAL_MARKERS) ||
+    (prefixIndex === headEnd &&
+      prefix.text === '/' &&
+      isAttached(tokens[start]));
+
+  const hasRestSuffix = isOneOf(suffix, REST_WORDS)
+    ? !hasOwnTime(tokens, suffixIndex, list)
+    : isOneOf(suffix, BREAK_WORDS) && !hasMarker && !isBareList(list);
+  if (hasRestSuffix) {
+    return {role: 'rest', start, end: suffixIndex + 1};
+  }
+  const restIndex = isOneOf(prefix, INTERVAL_NOUNS)
+    ? prefixIndex - 1
+    : prefixIndex;
+  if (isOneOf(tokens[restIndex], REST_PREFIXES)) {
+    return {role: 'rest', start: restIndex, end};
+  }
+  const hasNoun = isOneOf(suffix, INTERVAL_NOUNS);
+  if (hasMarker || (hasNoun && !isBareList(list))) {
+    return {
+      role: 'interval',
+      start: hasMarker
+        ? skipTokens(tokens, prefixIndex - 1, INTERVAL_WORDS, -1) + 1
+        : start,
+      end: hasNoun ? skipTokens(tokens, end, INTERVAL_SUFFIXES) : end,
+    };
+  }
+  const isTime =
+    !isBareList(list) &&
+    !isPluralDistance(tokens, list) &&
+    !isOneOf(prefix, GOAL_PREFIXES);
+  return isTime ? {role: 'unmarked', start, end} : null;
+}
+
+/** Finds each time in `tokens`, outside `head`, that can be an interval or a rest. */
+export function findTimePhrases(
+  tokens: Token[],
+  head?: TokenRange,
+): TimePhrase[] {
+  const phrases: TimePhrase[] = [];
+  let index = 0;
+  while (index < tokens.length) {
+    const isInHead = head && index >= head.start && index < head.end;
+    const list = isInHead ? null : readTimeList(tokens, index);
+    const phrase = list && classifyTime(tokens, list, head?.end);
+    if (phrase) {
+      const {role, start, end} = phrase;
+      const {isBracketed} = tokens[index];
+      phrases.push({role, start, end, list, isBracketed});
+    }
+    index = list ? list.end : index + 1;
+  }
+  return phrases;
+}
+
+/** True when `tokens` has a time after a marker such as `on` or `@`. */
+export function hasMarkedInterval(tokens: Token[]): boolean {
+  return findTimePhrases(tokens).some(({role}) => role === 'interval');
+}
