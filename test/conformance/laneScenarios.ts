@@ -151,8 +151,7 @@ export const phoneCommandArbitrary = fc.oneof(
   startCommandArbitrary,
   fc.constantFrom<LaneCommand>(
     ...Object.values(WATCH_COMMANDS),
-    // Repeated, so that enough histories end paused or pass an untimed step.
-    pauseLane,
+    // Repeated, so that enough histories pass an untimed step.
     finishUntimedStep,
     alignLaneToTenSeconds,
   ),
@@ -171,13 +170,14 @@ export const laneScenarioArbitrary: fc.Arbitrary<LaneScenario> = fc
       minLength: 1,
       maxLength: 10,
     }),
+    fc.constantFrom(true, false, false, false),
   )
-  .map(([idleLane, history]) => {
+  .map(([idleLane, history, endsWithPause]) => {
     let lane = idleLane;
     let nowMs = START_MS;
     for (const [command, changeTime] of history) {
       lane = command(lane, nowMs);
       nowMs = changeTime(lane, nowMs);
     }
-    return {lane, nowMs};
+    return {lane: endsWithPause ? pauseLane(lane, nowMs) : lane, nowMs};
   });
