@@ -1,10 +1,9 @@
 import path from 'node:path';
-
 import {
+  type AnyBuildPhase,
   PBXFileReference,
   PBXNativeTarget,
   XcodeProject,
-  type AnyBuildPhase,
 } from '@bacons/xcode';
 
 import {codegenConfig, version} from '../../package.json';

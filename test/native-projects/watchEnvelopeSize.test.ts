@@ -1,7 +1,9 @@
 import {createHash} from 'node:crypto';
 import {deflateRawSync} from 'node:zlib';
+import {v4 as createUuid} from 'uuid';
 
 import {
+  type Bounds,
   INTERVAL_SEC_BOUNDS,
   LADDER_STEP_SEC_BOUNDS,
   MAX_BLOCKS,
@@ -12,13 +14,11 @@ import {
   MAX_SETS_PER_PRACTICE,
   REPS_BOUNDS,
   ROUNDS_BOUNDS,
-  type Bounds,
 } from 'domain/limits';
 import {
   createPhoneEnvelope,
   INITIAL_PHONE_SESSION,
 } from 'domain/sync/phoneSession';
-import {v4 as createUuid} from 'uuid';
 
 import {buildLane, buildSet} from '../builders';
 

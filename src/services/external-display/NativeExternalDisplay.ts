@@ -1,7 +1,7 @@
 import {
-  TurboModuleRegistry,
   type CodegenTypes,
   type TurboModule,
+  TurboModuleRegistry,
 } from 'react-native';
 
 export interface Spec extends TurboModule {

@@ -1,7 +1,7 @@
 import {
-  TurboModuleRegistry,
   type CodegenTypes,
   type TurboModule,
+  TurboModuleRegistry,
 } from 'react-native';
 
 /** The `WCSession` properties of the same names. */
