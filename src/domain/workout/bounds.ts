@@ -41,7 +41,7 @@ export function checkSetBounds({
   distances,
   intervalsSec,
   ladderStepSec,
-}: Omit<SetDraft, 'labelSuffix' | 'note'>): Finding | null {
+}: SetDraft): Finding | null {
   return (
     checkLaneCount(reps, distances, intervalsSec) ??
     checkBounds('repsOutOfBounds', reps, REPS_BOUNDS) ??

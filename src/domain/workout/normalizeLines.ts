@@ -3,7 +3,7 @@ import type {SourceLine} from './types';
 const TAB_WIDTH = 4;
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const BULLET = /^[-*+>•◦‣⁃∙·▪▫■□●○◆►▸→➢➤✓✔☐\uf0a7\uf0b7]+\s?/;
-const LIST_NUMBER = /^\(?(\d{1,3}|[a-z])[.)](\s|$)/;
+const LIST_NUMBER = /^\(?(\d\d?|[a-z])[.)](\s|$)/;
 const DIVIDER = /^[\s=_~#*.-]*$/;
 
 /** Applied in order, after NFKC has replaced no-break spaces and full-width forms. */
@@ -13,7 +13,8 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/[‘’′`]/g, "'"],
   [/[“”]|''/g, '"'],
   [/[×✕✖]/g, 'x'],
-  // Markdown emphasis and table borders.
+  // Markdown headings, emphasis and table borders.
+  [/^#+ /gm, '= '],
   [/\*\*|__/g, ''],
   [/\|/g, ' '],
 ];

@@ -13,7 +13,7 @@ import {normalizeLines} from './normalizeLines';
 import {applyLaneSections} from './structure/applyLaneSections';
 import {buildBlocks} from './structure/buildBlocks';
 import {buildOutline} from './structure/buildOutline';
-import {omitBreakdowns} from './structure/omitBreakdowns';
+import {omitRestatements} from './structure/omitRestatements';
 import {resolveRounds} from './structure/resolveRounds';
 import {splitLanes} from './structure/splitLanes';
 
@@ -27,7 +27,10 @@ export interface ParsedWorkout {
 function isTooLong(text: string): boolean {
   // A code point is at most two UTF-16 units, so the rest need not be counted.
   const countedText = text.slice(0, 2 * MAX_WORKOUT_TEXT_LENGTH + 1);
-  return countCodePoints(countedText) > MAX_WORKOUT_TEXT_LENGTH;
+  return (
+    text.length > MAX_WORKOUT_TEXT_LENGTH &&
+    countCodePoints(countedText) > MAX_WORKOUT_TEXT_LENGTH
+  );
 }
 
 function omitEmptyLanes(
@@ -63,7 +66,7 @@ export function parseWorkoutText(
 
   const classifiedLines = normalizeLines(text).map(classifyLine);
   const lines = resolveRounds(
-    applyLaneSections(omitBreakdowns(classifiedLines)),
+    applyLaneSections(omitRestatements(classifiedLines)),
   );
   const laneOutlines = splitLanes(buildOutline(lines, report), report);
   const practices = omitEmptyLanes(

@@ -1,5 +1,6 @@
 import type {SetKind} from '../types';
 import type {Finding} from './diagnostics';
+import type {Token} from './tokens/tokenize';
 
 /** One value for every lane, or one per lane. A short list repeats its last value. */
 export type LaneValues = number[];
@@ -54,7 +55,8 @@ export type Statement =
   | {type: 'repeatAbove'; rounds: LaneValues}
   | Finding;
 
-export interface ClassifiedLine extends SourceLine {
+export interface ClassifiedLine extends Omit<SourceLine, 'text'> {
+  tokens: Token[];
   lanes: LaneSelection;
   /** True when the line names its lanes, as `Lane 2:` and `All:` do. */
   hasLanePrefix: boolean;

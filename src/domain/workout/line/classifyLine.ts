@@ -59,11 +59,19 @@ function classifyLaneTokens(tokens: Token[]): Statement[] {
 }
 
 /** Reads one line on its own, without regard to the lines around it. */
-export function classifyLine(line: SourceLine): ClassifiedLine {
-  const tokens = tokenizeLine(line.text);
+export function classifyLine({
+  lineNumber,
+  indent,
+  followsBlankLine,
+  text,
+}: SourceLine): ClassifiedLine {
+  const tokens = tokenizeLine(text);
   const prefix = readLanePrefix(tokens);
   return {
-    ...line,
+    lineNumber,
+    indent,
+    followsBlankLine,
+    tokens,
     lanes: prefix?.lanes ?? null,
     hasLanePrefix: prefix !== null,
     statements: prefix

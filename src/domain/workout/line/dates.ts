@@ -12,7 +12,8 @@ const CALENDAR_WORDS = createVocabulary(`
 const AMBIGUOUS_MONTHS = createVocabulary('may dec');
 
 const TIME_OF_DAY = /\d ?[ap]\.?m\b/;
-const LEADING_DAY_AND_MONTH = /^[0-3]?\d(\/[01]?\d|(st|nd|rd|th)? (may|dec))\b/;
+const LEADING_DAY_AND_MONTH = /^[0-3]?\d(\/[01]?\d| may| dec)\b/;
+const LEADING_MONTH_AND_DAY = /^[01]?\d\/[0-3]?\d\b/;
 const DATE_WITH_YEAR = /\b\d\d?[/.-]\d\d?[/.-]20\d\d\b|\b20\d\d-\d\d-\d\d/;
 
 /** True when `tokens` has a weekday, a date or a time of day. */
@@ -21,8 +22,11 @@ export function hasDate(tokens: Token[]): boolean {
   return (
     tokens.some(token => isOneOf(token, CALENDAR_WORDS)) ||
     (isOneOf(tokens[0], AMBIGUOUS_MONTHS) && isNumeric(tokens[1])) ||
-    [TIME_OF_DAY, LEADING_DAY_AND_MONTH, DATE_WITH_YEAR].some(pattern =>
-      pattern.test(text),
-    )
+    [
+      TIME_OF_DAY,
+      LEADING_DAY_AND_MONTH,
+      LEADING_MONTH_AND_DAY,
+      DATE_WITH_YEAR,
+    ].some(pattern => pattern.test(text))
   );
 }

@@ -6,7 +6,6 @@ import type {Token} from '../tokens/tokenize';
 import {
   getNumber,
   includesOneOf,
-  isAttached,
   isNumeric,
   isOneOf,
   isWord,
@@ -22,6 +21,7 @@ import {
 import {hasDate} from './dates';
 
 const MAX_TITLE_WORDS = 4;
+const MAX_DAY_OF_MONTH = 31;
 
 const TOTAL_WORDS = createVocabulary('total totals subtotal yardage');
 const AMOUNT_WORDS = createVocabulary(
@@ -29,17 +29,20 @@ const AMOUNT_WORDS = createVocabulary(
   TOTAL_WORDS,
   UNITS,
 );
+/** Words that end a title even after a distance: `200 IM day`. */
+const TITLE_NOUNS = createVocabulary('workout session week day pool course');
 /** Words that name a whole practice or the people in it. */
-const PRACTICE_WORDS = createVocabulary(`
-  workout practice session training week day morning afternoon evening masters
-  squad team club group senior seniors junior juniors coach pool course
-`);
+const PRACTICE_WORDS = createVocabulary(
+  `practice training morning afternoon evening masters squad team club group
+  senior seniors junior juniors coach`,
+  TITLE_NOUNS,
+);
 const SUBTOTAL_TITLES = createVocabulary('main mainset set preset');
-const ONE_WORD_TITLES = createVocabulary(`
-  kick pull drill drills sprint sprints technique speed endurance aerobic
-  threshold down
+/** Words that are a title on their own: `Kick`, `Swim down`. */
+const FOCUS_WORDS = createVocabulary(`
+  swim kick pull drill drills sprint sprints technique speed endurance aerobic
+  threshold work loosen down
 `);
-const TITLE_MARKS = createVocabulary('# =');
 const TITLE_ENDINGS = createVocabulary(': , ( .');
 
 /** True when the only words of `tokens` are units and the like: `900 yds, 11:15 min`. */
@@ -91,11 +94,12 @@ export function startsWithSection(tokens: Token[]): boolean {
   );
 }
 
-/** True for `Main set: 1600` and `Kick set - 20 min`. */
+/** True for `Main set: 1600`, `Kick set - 20 min` and `== Warm-up: 600`. */
 function isSectionWithSubtotal(tokens: Token[]): boolean {
   return (
     startsWithSection(tokens) &&
-    includesOneOf(getLeadingWords(tokens), SUBTOTAL_TITLES) &&
+    (tokens[0].text === '=' ||
+      includesOneOf(getLeadingWords(tokens), SUBTOTAL_TITLES)) &&
     hasOnlyAmounts(tokens.slice(tokens.findIndex(isNumeric)))
   );
 }
@@ -114,27 +118,22 @@ export function isNumberedTitle(lineTokens: Token[]): boolean {
   if (!head) {
     return !includesOneOf(tokens, REST_WORDS);
   }
-  const isShortSwim = head.distances[0] < MIN_TOTAL_DISTANCE;
-  return isDated
-    ? !(
-        isShortSwim &&
-        isOneOf(tokens[head.end], LABEL_WORDS) &&
-        head.distances[0] > 31
-      )
-    : !(
-        hasMarkedInterval(tokens) ||
-        (isShortSwim && tokens[head.end]?.text !== 'pool')
-      );
+  const isShortSwim =
+    head.distances[0] < MIN_TOTAL_DISTANCE &&
+    !isOneOf(tokens.at(-1), TITLE_NOUNS);
+  const isSet = isDated
+    ? isShortSwim && head.distances[0] > MAX_DAY_OF_MONTH
+    : isShortSwim || hasMarkedInterval(tokens);
+  return !isSet;
 }
 
 /** True when `tokens`, which is not a set, has the form of a title. */
 export function isTitle(tokens: Token[]): boolean {
   const words = omitBracketed(tokens).filter(isWord);
-  const isRepNumber = isNumeric(tokens[1]) && isAttached(tokens[1]);
   const hasTitleForm =
-    (isOneOf(tokens[0], TITLE_MARKS) && !isRepNumber) ||
+    tokens[0].text === '=' ||
     tokens.at(-1)?.text === ':' ||
     startsWithSection(tokens) ||
-    (words.length === 1 && isOneOf(tokens[0], ONE_WORD_TITLES));
+    (isWord(tokens[0]) && words.every(word => isOneOf(word, FOCUS_WORDS)));
   return hasTitleForm && !hasMarkedInterval(tokens);
 }

@@ -3,7 +3,6 @@ import {createFinding} from '../diagnostics';
 import {readSet} from '../set/readSet';
 import {findTimePhrases} from '../set/timePhrases';
 import type {Token} from '../tokens/tokenize';
-import {omitBracketed} from '../tokens/tokenQueries';
 import type {LaneValues, Statement} from '../types';
 import {readClosingBracket, readTrailingRounds} from './roundsClosing';
 import {readRoundsOpening, type RoundsOpening} from './roundsOpening';
@@ -31,18 +30,23 @@ function readOpenedRounds(
     case 'bracket':
       return [statement, ...readStatements(body, depth + 1)];
     default:
-      return findTimePhrases(omitBracketed(body)).length > 0
+      return findTimePhrases(body).some(
+        ({role, isBracketed}) => role !== 'unmarked' || !isBracketed,
+      )
         ? [statement, createFinding('roundsTimeIgnored')]
         : [statement];
   }
 }
 
-function readSetOrRounds(tokens: Token[], depth: number): Statement[] {
+function readSetOrRounds(
+  tokens: Token[],
+  opening: RoundsOpening | null,
+  depth: number,
+): Statement[] {
   const trailing = readTrailingRounds(tokens);
   if (trailing) {
     return readInlineRounds(trailing.body, trailing.rounds, depth);
   }
-  const opening = readRoundsOpening(tokens);
   return opening ? readOpenedRounds(opening, depth) : readSet(tokens);
 }
 
@@ -63,9 +67,13 @@ export function readStatements(tokens: Token[], depth = 0): Statement[] {
     ];
   }
   const opening = readRoundsOpening(tokens);
-  return opening && !opening.isEnclosed
-    ? readOpenedRounds(opening, depth)
-    : splitSets(tokens, depth > 0).flatMap(part =>
-        readSetOrRounds(part, depth),
+  if (opening && !opening.isEnclosed) {
+    return readOpenedRounds(opening, depth);
+  }
+  const parts = splitSets(tokens, depth > 0);
+  return parts.length === 1
+    ? readSetOrRounds(tokens, opening, depth)
+    : parts.flatMap(part =>
+        readSetOrRounds(part, readRoundsOpening(part), depth),
       );
 }

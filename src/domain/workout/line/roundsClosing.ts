@@ -14,7 +14,7 @@ export interface RoundsClosing {
 
 /** The longest count, `x 5/4/3/2/1 rounds`, and a final period. */
 const MAX_COUNT_TOKENS = 12;
-const COUNT_SEPARATORS = createVocabulary(', -');
+const COUNT_SEPARATORS = createVocabulary(', - (');
 
 /** Splits `tokens` around a bracket that closes an earlier line, and its count: `} x 3`. */
 export function readClosingBracket(tokens: Token[]): RoundsClosing | null {
@@ -28,7 +28,8 @@ export function readClosingBracket(tokens: Token[]): RoundsClosing | null {
     tokens,
     skipTokens(tokens, index + 1, COUNT_SEPARATORS),
   );
-  const end = count?.end ?? index + 1;
+  const isCountBracketed = count !== null && tokens[count.start].isBracketed;
+  const end = isCountBracketed ? tokens.length : (count?.end ?? index + 1);
   // The bracket of "4x50 1) fly 2) back on 1:00" only numbers a list.
   if (
     !count &&
@@ -55,7 +56,10 @@ export function readTrailingRounds(
     index++
   ) {
     const count = readRoundsCount(tokens, index);
-    if (count && isLineEnd(tokens, count.end)) {
+    if (
+      count &&
+      isLineEnd(tokens, skipTokens(tokens, count.end, CLOSING_BRACKETS))
+    ) {
       const lastIndex = skipTokens(tokens, index - 1, COUNT_SEPARATORS, -1);
       const isEnclosed = pairBrackets(tokens).get(0) === lastIndex;
       const body = isEnclosed

@@ -4,14 +4,12 @@ import {
   getNumber,
   isLineEnd,
   isOneOf,
-  type NumberList,
-  readNumberList,
+  readCounts,
   type TokenRange,
 } from '../tokens/tokenQueries';
 import {
   createVocabulary,
   MULTIPLIERS,
-  NUMBER_WORDS,
   OPENING_BRACKETS,
 } from '../tokens/vocabulary';
 import type {LaneValues} from '../types';
@@ -30,21 +28,15 @@ const COUNT_SUFFIXES = createVocabulary(
 );
 const COUNT_PREFIXES = createVocabulary('repeat', MULTIPLIERS);
 
-function readCounts(tokens: Token[], start: number): NumberList | null {
-  const value = NUMBER_WORDS.get(tokens[start]?.text);
-  return value
-    ? {values: [value], end: start + 1}
-    : readNumberList(tokens, start);
-}
-
 /** Reads `x3` or `repeat 3`, unless a suffix follows the number. */
 function readPrefixedCount(tokens: Token[], start: number): RoundsCount | null {
   const counts = isOneOf(tokens[start], COUNT_PREFIXES)
     ? readCounts(tokens, start + 1)
     : null;
+  // The 50 of "(4-6) x 50 kick" is a distance.
   if (
     !counts ||
-    (tokens[start].text === 'repeat' && counts.values[0] >= POOL_LENGTH)
+    (counts.values[0] >= POOL_LENGTH && !isLineEnd(tokens, counts.end))
   ) {
     return null;
   }

@@ -117,7 +117,8 @@ function readBracketedBody(
   if (enclosesSets(inner, trailing) || (isExplicit && hasSet(inner))) {
     return {scope: 'inline', body: [...inner, ...trailing], isEnclosed: true};
   }
-  return hasSet(inner) ? null : readPlainBody(trailing, isExplicit);
+  const reading = hasSet(inner) ? null : readPlainBody(trailing, isExplicit);
+  return reading?.scope === 'implicit' ? {...reading, body} : reading;
 }
 
 function readPlainBody(body: Token[], isExplicit: boolean): RoundsBody | null {

@@ -1,8 +1,9 @@
-import {readDistances} from '../set/distances';
+import {isPoolDistance, readDistances} from '../set/distances';
 import {findRepeatHead, readRepeatHead} from '../set/setHead';
 import {findTimePhrases} from '../set/timePhrases';
 import type {Token} from '../tokens/tokenize';
 import {
+  getNumber,
   isNumeric,
   isOneOf,
   isWord,
@@ -18,7 +19,10 @@ import {
 /** The text between two separators. */
 interface Clause extends TokenRange {
   opening: 'repeat' | 'distance' | 'rest' | 'other';
+  followsSequenceSeparator: boolean;
   hasInterval: boolean;
+  /** True when a distance follows the interval, as in `8x50 on 1:00 - 25 fly`. */
+  endsInBreakdown: boolean;
   /** True for reps and a distance, or a distance and a word; false for a subtotal. */
   hasSwim: boolean;
 }
@@ -27,8 +31,7 @@ interface Clause extends TokenRange {
 const SEQUENCE_SEPARATORS = createVocabulary('+ ; then');
 const SEPARATORS = createVocabulary(', & and', SEQUENCE_SEPARATORS);
 
-function isSeparator(tokens: Token[], index: number): boolean {
-  const token = tokens[index];
+function isSeparator(token: Token): boolean {
   const isSpacedSlash = token.text === '/' && token.hasSpaceBefore;
   return !token.isBracketed && (isSpacedSlash || isOneOf(token, SEPARATORS));
 }
@@ -61,13 +64,21 @@ function classifyOpening(
 function readClause(lineTokens: Token[], start: number, end: number): Clause {
   const tokens = lineTokens.slice(start, end);
   const phrases = findTimePhrases(tokens);
+  const interval = phrases.find(({role}) => role === 'interval');
   const startsWithRest = phrases[0]?.role === 'rest' && phrases[0].start === 0;
   const distances = readDistances(tokens, tokens.findIndex(isNumeric));
   return {
     start,
     end,
     opening: classifyOpening(tokens, startsWithRest),
-    hasInterval: phrases.some(({role}) => role === 'interval'),
+    followsSequenceSeparator: isOneOf(
+      lineTokens[start - 1],
+      SEQUENCE_SEPARATORS,
+    ),
+    hasInterval: interval !== undefined,
+    endsInBreakdown:
+      interval !== undefined &&
+      tokens.slice(interval.end).map(getNumber).some(isPoolDistance),
     hasSwim:
       findRepeatHead(tokens) !== null ||
       (distances !== null && isWord(tokens[distances.end] ?? tokens[0])),
@@ -77,8 +88,9 @@ function readClause(lineTokens: Token[], start: number, end: number): Clause {
 function startsNewSet(
   clause: Clause,
   previous: Clause,
-  isSequence: boolean,
+  isList: boolean,
 ): boolean {
+  const isSequence = isList || clause.followsSequenceSeparator;
   switch (clause.opening) {
     case 'repeat':
       return (
@@ -87,10 +99,14 @@ function startsNewSet(
     case 'distance':
       return (
         previous.opening === 'rest' ||
-        (previous.hasInterval && (isSequence || clause.hasInterval))
+        (previous.hasInterval &&
+          (clause.hasInterval || (isSequence && !previous.endsInBreakdown)))
       );
     case 'rest':
-      return previous.hasInterval && isSequence;
+      // Without an interval, the rest after `4x50` is the rest after each rep.
+      return previous.hasInterval
+        ? isSequence
+        : isList && previous.opening === 'distance';
     default:
       return false;
   }
@@ -102,20 +118,18 @@ function startsNewSet(
  * rounds, every separator means "and after that".
  */
 export function splitSets(tokens: Token[], isList: boolean): Token[][] {
-  const separatorIndexes = [...tokens.keys()].filter(index =>
-    isSeparator(tokens, index),
-  );
-  if (separatorIndexes.length === 0) {
+  if (!tokens.some(isSeparator)) {
     return [tokens];
   }
+  const separatorIndexes = [...tokens.keys()].filter(index =>
+    isSeparator(tokens[index]),
+  );
   const parts: Clause[] = [];
   [...separatorIndexes, tokens.length].forEach((end, index) => {
     const start = index === 0 ? 0 : separatorIndexes[index - 1] + 1;
     const clause = readClause(tokens, start, end);
     const part = parts.at(-1);
-    const isSequence =
-      isList || isOneOf(tokens[start - 1], SEQUENCE_SEPARATORS);
-    if (!part || startsNewSet(clause, part, isSequence)) {
+    if (!part || startsNewSet(clause, part, isList)) {
       parts.push(clause);
     } else {
       part.end = end;

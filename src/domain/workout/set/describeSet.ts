@@ -24,12 +24,11 @@ type SetDescription = Pick<SetDraft, 'labelSuffix' | 'note'>;
 const ABBREVIATIONS = createVocabulary(
   'im imo ez dps css rpe hr pb ri tt sdk uw afap scy scm lcm',
 );
-const EDGE_SYMBOLS = createVocabulary('#', PUNCTUATION);
 const WORD_JOINERS = createVocabulary('/ -');
 
 function formatTokens(tokens: Token[]): string {
   const start = skipTokens(tokens, 0, PUNCTUATION);
-  const end = skipTokens(tokens, tokens.length - 1, EDGE_SYMBOLS, -1) + 1;
+  const end = skipTokens(tokens, tokens.length - 1, PUNCTUATION, -1) + 1;
   return joinTokens(
     tokens
       .slice(start, end)
@@ -49,7 +48,9 @@ export function formatRemainder(tokens: Token[], ranges: TokenRange[]): string {
   const parts: string[] = [];
   let index = 0;
   for (const {start, end} of sortedRanges) {
-    parts.push(formatTokens(tokens.slice(index, start)));
+    if (start > index) {
+      parts.push(formatTokens(tokens.slice(index, start)));
+    }
     index = Math.max(index, end);
   }
   parts.push(formatTokens(tokens.slice(index)));

@@ -6,6 +6,7 @@ import {
   isNumeric,
   isOneOf,
   isWord,
+  joinTokens,
 } from '../tokens/tokenQueries';
 import {
   createVocabulary,
@@ -32,17 +33,16 @@ const SINGLE_MINUTE_WORDS = createVocabulary('the a every');
 const CLOCK_SEPARATORS = createVocabulary(': . ; l');
 
 function parseClock(text: string): number {
-  const [clockText, fraction = '0'] = text.includes(':')
-    ? text.split('.')
-    : [text.replace(/\D/, ':')];
-  const [seconds, minutes, hours = 0] = clockText
-    .split(':')
-    .map(Number)
-    .reverse();
-  const totalMinutes = hours * 60 + minutes;
-  return totalMinutes > 0 && seconds >= SECONDS_PER_MINUTE
+  const clockText = text.includes(':') ? text : text.replace(/\D/, ':');
+  const fields = clockText.split(':');
+  const seconds = Number(fields.pop());
+  const minutes = fields.reduce(
+    (total, field) => total * 60 + Number(field),
+    0,
+  );
+  return minutes > 0 && seconds >= SECONDS_PER_MINUTE
     ? NaN
-    : totalMinutes * SECONDS_PER_MINUTE + seconds + Number(`0.${fraction}`);
+    : minutes * SECONDS_PER_MINUTE + seconds;
 }
 
 /** Completes a duration in minutes with the seconds at `start`, as in `1 min 30`. */
@@ -56,6 +56,13 @@ function readTrailingSeconds(
   const hasUnit = isOneOf(tokens[index + 1], SECOND_UNITS);
   const startsPhrase = !isAttached(tokens[index]) && isWord(tokens[index + 1]);
   const minutesSec = minutes * SECONDS_PER_MINUTE;
+  if (joinTokens(tokens.slice(start, start + 3)) === 'and a half') {
+    return {
+      seconds: minutesSec + SECONDS_PER_MINUTE / 2,
+      form: 'minutes',
+      end: start + 3,
+    };
+  }
   if (seconds < SECONDS_PER_MINUTE && (hasUnit || !startsPhrase)) {
     const end = index + (hasUnit ? 2 : 1);
     return {seconds: minutesSec + seconds, form: 'minutes', end};
@@ -63,13 +70,12 @@ function readTrailingSeconds(
   return {seconds: minutesSec, form: 'minutes', end: start};
 }
 
-/** Reads `35 sec`, `12-minute`, `two minutes` or `1m30s`. */
-function readUnitDuration(tokens: Token[], start: number): Duration | null {
-  const value =
-    NUMBER_WORDS.get(tokens[start].text) ?? getNumber(tokens[start]);
-  if (Number.isNaN(value)) {
-    return null;
-  }
+/** Reads `35 sec`, `12-minute` or `1m30s`, where `value` is the number at `start`. */
+function readUnitDuration(
+  tokens: Token[],
+  start: number,
+  value: number,
+): Duration | null {
   const unitIndex = tokens[start + 1]?.text === '-' ? start + 2 : start + 1;
   const unit = tokens[unitIndex];
   if (isOneOf(unit, SECOND_UNITS)) {
@@ -98,25 +104,36 @@ function readBareDuration(tokens: Token[], start: number): Duration {
   return {seconds: seconds ?? NaN, form: 'bare', end: start + 1};
 }
 
+/** Reads `two minutes`, or the last word of `on the minute`. */
+function readWordDuration(tokens: Token[], start: number): Duration | null {
+  const {text} = tokens[start];
+  const value = NUMBER_WORDS.get(text);
+  if (value) {
+    return readUnitDuration(tokens, start, value);
+  }
+  return MINUTE_UNITS.has(text) &&
+    isOneOf(tokens[start - 1], SINGLE_MINUTE_WORDS)
+    ? readTrailingSeconds(tokens, start + 1, 1)
+    : null;
+}
+
 /** Reads the one duration at `start`. Any number can be one. */
 export function readDuration(tokens: Token[], start: number): Duration | null {
-  if (start >= tokens.length) {
-    return null;
+  switch (tokens[start]?.kind) {
+    case 'clock': {
+      const end = isOneOf(tokens[start + 1], TIME_UNITS)
+        ? start + 2
+        : start + 1;
+      return {seconds: parseClock(tokens[start].text), form: 'clock', end};
+    }
+    case 'number':
+      return (
+        readUnitDuration(tokens, start, getNumber(tokens[start])) ??
+        readBareDuration(tokens, start)
+      );
+    case 'word':
+      return readWordDuration(tokens, start);
+    default:
+      return null;
   }
-  const {kind, text} = tokens[start];
-  if (kind === 'clock') {
-    const end = isOneOf(tokens[start + 1], TIME_UNITS) ? start + 2 : start + 1;
-    return {seconds: parseClock(text), form: 'clock', end};
-  }
-  const isSingleMinute =
-    kind === 'word' &&
-    MINUTE_UNITS.has(text) &&
-    isOneOf(tokens[start - 1], SINGLE_MINUTE_WORDS);
-  if (isSingleMinute) {
-    return readTrailingSeconds(tokens, start + 1, 1);
-  }
-  return (
-    readUnitDuration(tokens, start) ??
-    (kind === 'number' ? readBareDuration(tokens, start) : null)
-  );
 }

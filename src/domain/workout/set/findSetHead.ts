@@ -4,6 +4,7 @@ import {
   isOneOf,
   isWord,
   omitBracketed,
+  skipTokens,
 } from '../tokens/tokenQueries';
 import {
   createVocabulary,
@@ -32,13 +33,19 @@ function canStartHead(tokens: Token[], index: number): boolean {
 }
 
 function findFirstHead(tokens: Token[]): SetHead | null {
-  const hasInterval = hasMarkedInterval(tokens);
+  let hasInterval: boolean | undefined;
   for (let index = 0; index < tokens.length; index++) {
+    if (!canStartHead(tokens, index)) {
+      continue;
+    }
+    const repeat = readRepeatHead(tokens, index);
+    if (repeat) {
+      return repeat;
+    }
+    hasInterval ??= hasMarkedInterval(tokens);
     const head =
-      canStartHead(tokens, index) &&
-      (readRepeatHead(tokens, index) ??
-        readCountHead(tokens, index, hasInterval) ??
-        readDistanceHead(tokens, index, hasInterval));
+      readCountHead(tokens, index, hasInterval) ??
+      readDistanceHead(tokens, index, hasInterval);
     if (head) {
       return head;
     }
@@ -67,7 +74,19 @@ function findLeadingHead(tokens: Token[]): SetHead | null {
     : null;
 }
 
-/** Chooses between the two heads of `300 - 4 x 75` and of `200 IM (4 x 50)`. */
+/** Reads the `4 x 75` of `300 - 4 x 75`, and keeps the subtotal out of the note. */
+function readHeadAfterSubtotal(
+  tokens: Token[],
+  subtotal: SetHead,
+): SetHead | null {
+  const head =
+    subtotal.form === 'distance'
+      ? readRepeatHead(tokens, skipTokens(tokens, subtotal.end, PUNCTUATION))
+      : null;
+  return head && {...head, start: subtotal.start};
+}
+
+/** Chooses between the two heads of `400 pull as 4 x 100` and of `200 IM (4 x 50)`. */
 function chooseHead(
   tokens: Token[],
   leading: SetHead,
@@ -84,21 +103,22 @@ function chooseHead(
   if (tokens[repeat.start].isBracketed) {
     return hasLaterInterval && !hasOuterInterval ? repeat : leading;
   }
-  const isSubtotal = !tokens.slice(leading.end, repeat.start).some(isWord);
-  if (isSubtotal) {
-    return {...repeat, start: leading.start};
-  }
+
   return hasLaterInterval ? {...repeat, isAmbiguous: true} : leading;
 }
 
 /** Finds the reps and the distance among the numbers of a line. */
 export function findSetHead(tokens: Token[]): SetHead | null {
   const leading = findLeadingHead(tokens);
+  const headAfterSubtotal = leading && readHeadAfterSubtotal(tokens, leading);
+  if (headAfterSubtotal) {
+    return headAfterSubtotal;
+  }
   const repeat = findRepeatHead(tokens);
   if (leading && repeat && leading.start < repeat.start) {
     return chooseHead(tokens, leading, repeat);
   }
   const isRemark =
     repeat && tokens[repeat.start].isBracketed && !hasMarkedInterval(tokens);
-  return leading ?? (isRemark ? null : repeat);
+  return repeat && !isRemark ? repeat : leading;
 }

@@ -9,7 +9,11 @@ import {
   skipTokens,
   type TokenRange,
 } from '../tokens/tokenQueries';
-import {createVocabulary, PUNCTUATION} from '../tokens/vocabulary';
+import {
+  createVocabulary,
+  INTERVAL_NOUNS,
+  PUNCTUATION,
+} from '../tokens/vocabulary';
 import {isPoolDistance} from './distances';
 import {readDuration} from './durations';
 import type {SetHead} from './setHead';
@@ -27,6 +31,11 @@ const MIN_SEC_PER_100 = 45;
 /** An unmarked time below this is as likely a rest as an interval. */
 const MIN_UNMARKED_INTERVAL_SEC = 30;
 
+const NON_REST_PREFIXES = createVocabulary('no without the extra');
+const CHANGE_WORDS = createVocabulary(`
+  descend descending ascend ascending drop dropping add decrease decreasing
+  increase increasing reduce reducing
+`);
 const SIGNS = createVocabulary('+ -');
 const ALTERNATION_WORDS = createVocabulary(
   'alt alternate alternating odd odds even evens',
@@ -86,6 +95,20 @@ function isAmbiguous(
     (value < MIN_BARE_INTERVAL_SEC || isPoolDistance(value));
   const hasPlaceMarker = tokens[list.start - 1]?.text === 'at';
   return isBracketed || (mayBeRepOrDistance && (!endsLine || hasPlaceMarker));
+}
+
+function mentionsRest(tokens: Token[]): boolean {
+  return tokens.some(
+    ({text}, index) =>
+      text === 'rest' && !isOneOf(tokens[index - 1], NON_REST_PREFIXES),
+  );
+}
+
+/** True for a ladder in words, such as `drop the interval by 5`. */
+function mentionsLadder(tokens: Token[]): boolean {
+  return (
+    includesOneOf(tokens, INTERVAL_NOUNS) && includesOneOf(tokens, CHANGE_WORDS)
+  );
 }
 
 /** Reads the ` -5` or ` +:05` at `start`. */
@@ -148,14 +171,17 @@ export function readInterval(tokens: Token[], head: SetHead): SetTiming {
 
   const step = readLadderStep(tokens, phrase.end);
   const ladder = step && isLineEnd(tokens, step.end) ? step : null;
+  const hasOtherTimes = !others.every(isRepDuration);
   const timeCount = timing.intervalsSec.length;
   const swimCount =
     head.form === 'distance' ? head.distances.length : head.reps[0];
   const codes = selectCodes({
-    ambiguousTime: isAmbiguous(tokens.slice(0, ladder?.start), phrase, head),
-    severalTimes: !others.every(isRepDuration),
+    ambiguousTime:
+      isAmbiguous(tokens.slice(0, ladder?.start), phrase, head) ||
+      (!rest && mentionsRest(tokens)),
+    severalTimes: hasOtherTimes,
     intervalTooFast: isTooFast(timing.intervalsSec, head),
-    ladderIgnored: step !== ladder,
+    ladderIgnored: step !== ladder || (!ladder && mentionsLadder(tokens)),
     listMayBePerRep:
       timeCount > 1 &&
       head.reps.length === 1 &&
@@ -164,7 +190,11 @@ export function readInterval(tokens: Token[], head: SetHead): SetTiming {
   return {
     ...timing,
     ladderStepSec: ladder?.stepSec ?? 0,
-    ranges: ladder ? [...timing.ranges, ladder] : timing.ranges,
+    // A note that lists the other times would mislead without this one.
+    ranges: [
+      ...(hasOtherTimes ? [] : timing.ranges),
+      ...(ladder ? [ladder] : []),
+    ],
     codes: [...timing.codes, ...codes],
   };
 }

@@ -18,23 +18,30 @@ function createSetStatements(
 ): Statement[] {
   const {kind, intervalsSec, ladderStepSec, text} = timing;
   const {reps, distances} = head ?? {reps: [1], distances: []};
-  const numbers = {kind, reps, distances, intervalsSec, ladderStepSec};
-  const refusal = intervalsSec.every(Number.isSafeInteger)
-    ? checkSetBounds(numbers)
-    : createFinding('malformedTime', {text});
-  if (refusal) {
-    return [refusal];
-  }
-
-  const usedRanges = [head, head?.repsRange, ...timing.ranges].flatMap(
-    range => range ?? [],
-  );
+  const usedRanges = head
+    ? [head, head.repsRange ?? head, ...timing.ranges]
+    : timing.ranges;
   const {labelSuffix, note: fullNote} =
     kind === 'rest'
       ? {labelSuffix: '', note: formatRemainder(tokens, usedRanges)}
       : describeSet(tokens, head, usedRanges);
   const note = truncateText(fullNote, MAX_NOTE_LENGTH);
+  const draft = {
+    kind,
+    reps,
+    distances,
+    intervalsSec,
+    ladderStepSec,
+    labelSuffix,
+    note,
+  };
 
+  const refusal = intervalsSec.every(Number.isSafeInteger)
+    ? checkSetBounds(draft)
+    : createFinding('malformedTime', {text});
+  if (refusal) {
+    return [refusal];
+  }
   const findings = getTimingFindings(timing);
   if (head?.isAmbiguous && kind === 'timed') {
     findings.push(createFinding('ambiguousReps', {value: reps.join('/')}));
@@ -42,7 +49,7 @@ function createSetStatements(
   if (note !== fullNote) {
     findings.push(createFinding('noteTruncated', {max: MAX_NOTE_LENGTH}));
   }
-  return [{type: 'set', draft: {...numbers, labelSuffix, note}}, ...findings];
+  return [{type: 'set', draft}, ...findings];
 }
 
 /** Reads `tokens` as one set and its findings, or as the one finding that refuses it. */

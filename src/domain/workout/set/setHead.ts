@@ -4,7 +4,7 @@ import {
   isNumeric,
   isOneOf,
   isWord,
-  readNumberList,
+  readCounts,
   skipTokens,
   type TokenRange,
 } from '../tokens/tokenQueries';
@@ -40,11 +40,25 @@ const NON_COUNT_SUFFIXES = createVocabulary(
   UNITS,
   REST_WORDS,
 );
+const RANGE_WORDS = createVocabulary('to or');
 const ORDINAL_PREFIXES = createVocabulary('# set round rd r no number rep');
 
+/** True for the 6 of `4-6` and of `4 or 6`. */
+function isRangeEnd(tokens: Token[], index: number): boolean {
+  const separator = tokens[index - 1];
+  const isRange =
+    isOneOf(separator, RANGE_WORDS) ||
+    (separator?.text === '-' && !separator.hasSpaceBefore);
+  return isRange && getNumber(tokens[index - 2]) < POOL_LENGTH;
+}
+
 function readMultiplierEnd(tokens: Token[], index: number): number {
-  return isOneOf(tokens[index], MULTIPLIERS)
-    ? index + 1
+  // The bracket of "(4-6) x 50".
+  const isInBrackets =
+    tokens[index]?.text === ')' && isRangeEnd(tokens, index - 1);
+  const multiplierIndex = isInBrackets ? index + 1 : index;
+  return isOneOf(tokens[multiplierIndex], MULTIPLIERS)
+    ? multiplierIndex + 1
     : skipTokens(tokens, index, REP_NOUNS);
 }
 
@@ -61,7 +75,7 @@ function readTrailingReps(tokens: Token[], index: number): number | null {
 
 /** Reads `4 x 100`, `8/6/5 x 100`, `4 sets of 50` or a bare `6 x` at `start`. */
 export function readRepeatHead(tokens: Token[], start: number): SetHead | null {
-  const reps = readNumberList(tokens, start);
+  const reps = readCounts(tokens, start);
   if (!reps) {
     return null;
   }
@@ -80,7 +94,8 @@ export function readRepeatHead(tokens: Token[], start: number): SetHead | null {
     end,
     reps: reps.values,
     distances: distances?.values ?? [],
-    isAmbiguous: readTrailingReps(tokens, end) !== null,
+    isAmbiguous:
+      isRangeEnd(tokens, start) || readTrailingReps(tokens, end) !== null,
   };
 }
 
@@ -135,7 +150,9 @@ function addTrailingReps(tokens: Token[], head: SetHead): SetHead {
     return {...head, reps, repsRange, isAmbiguous: !followsStroke};
   }
   const repeat = readRepeatHead(tokens, index);
-  return repeat?.distances.length === 0 && !isNumeric(tokens[repeat.end])
+  return repeat?.distances.length === 0 &&
+    !isNumeric(tokens[repeat.end]) &&
+    !tokens[index].isBracketed
     ? {...head, reps, repsRange: repeat, isAmbiguous: true}
     : head;
 }

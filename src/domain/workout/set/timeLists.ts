@@ -19,12 +19,13 @@ export interface TimeList extends TokenRange {
   durations: Duration[];
   /** True when a time is the first of a range, such as `1:30-1:40`. */
   hasRange: boolean;
-  /** True when only spaces separate the times. */
+  /** True when spaces or commas separate the times. */
   isSpaced: boolean;
   /** True when a time takes its minutes from the one before, as in `1:20/25/30`. */
   isAbbreviated: boolean;
 }
 
+const TWO_DIGITS = /^\d\d$/;
 const RANGE_SEPARATORS = createVocabulary('- to');
 const SEPARATE_TIME_SUFFIXES = createVocabulary('x', REST_WORDS, PACE_WORDS);
 
@@ -65,7 +66,8 @@ function readRange(tokens: Token[], lower: Duration): Duration | null {
 
 function readNextItem(tokens: Token[], previous: Duration): Duration | null {
   const hasSlash = tokens[previous.end]?.text === '/';
-  const start = hasSlash ? previous.end + 1 : previous.end;
+  const hasComma = tokens[previous.end]?.text === ',';
+  const start = hasSlash || hasComma ? previous.end + 1 : previous.end;
   const item = readDuration(tokens, start);
   if (!item || isPerDistanceSuffix(tokens, previous.end)) {
     return null;
@@ -79,7 +81,10 @@ function readNextItem(tokens: Token[], previous: Duration): Duration | null {
       ? isWord(suffix)
       : isOneOf(suffix, SEPARATE_TIME_SUFFIXES);
   const areClocks = previous.form === 'clock' && item.form === 'clock';
-  return !startsPhrase && (hasSlash || areClocks) ? item : null;
+  // Lanes are listed fastest first. Commas between falling times list reps.
+  const isNextLane =
+    areClocks && (!hasComma || item.seconds >= previous.seconds);
+  return !startsPhrase && (hasSlash || isNextLane) ? item : null;
 }
 
 /** Gives `seconds` the minutes of `previousSec` when that brings the two closer. */
@@ -110,9 +115,7 @@ export function readTimeList(tokens: Token[], start: number): TimeList | null {
     const duration: Duration = range ?? item;
     const previous = list.durations.at(-1);
     const seconds =
-      previous?.form === 'clock' &&
-      duration.form === 'bare' &&
-      tokens[item.end - 1].text.length === 2
+      previous?.form === 'clock' && TWO_DIGITS.test(tokens[item.end - 1].text)
         ? inheritMinutes(duration.seconds, previous.seconds)
         : duration.seconds;
     const isAbbreviated = seconds > duration.seconds;

@@ -12,6 +12,7 @@ import {
   BREAK_WORDS,
   createVocabulary,
   DISTANCE_UNITS,
+  INTERVAL_NOUNS,
   PACE_WORDS,
   REST_WORDS,
 } from '../tokens/vocabulary';
@@ -30,12 +31,10 @@ type TimeRole = 'interval' | 'rest' | 'unmarked';
 export interface TimePhrase extends TokenRange {
   role: TimeRole;
   list: TimeList;
+  /** True when brackets set the time apart from the head of its set. */
   isBracketed: boolean;
 }
 
-const INTERVAL_NOUNS = createVocabulary(
-  'interval intervals int sendoff send cycle turnaround',
-);
 const INTERVAL_MARKERS = createVocabulary('@ on at off every', INTERVAL_NOUNS);
 /** The words of an interval phrase, which are kept out of the note. */
 const INTERVAL_WORDS = createVocabulary(
@@ -44,7 +43,7 @@ const INTERVAL_WORDS = createVocabulary(
 );
 const INTERVAL_SUFFIXES = createVocabulary('- off', INTERVAL_NOUNS);
 const PREFIX_FILLERS = createVocabulary('the a an of for about approx : = ~');
-const SUFFIX_FILLERS = createVocabulary('of extra');
+const SUFFIX_FILLERS = createVocabulary('of extra .');
 const REST_PREFIXES = createVocabulary('break pause', REST_WORDS);
 
 /** Words before a time that is a goal or a result. */
@@ -103,6 +102,16 @@ function hasOwnTime(tokens: Token[], index: number, list: TimeList): boolean {
   );
 }
 
+/** The index of the rest word in `r:15`, `rest interval :15` or a leading `rest on 1:00`. */
+function findRestPrefix(tokens: Token[], prefixIndex: number): number | null {
+  const prefix = tokens[prefixIndex];
+  const isConnector =
+    isOneOf(prefix, INTERVAL_NOUNS) ||
+    (prefixIndex === 1 && isOneOf(prefix, INTERVAL_WORDS));
+  const index = isConnector ? prefixIndex - 1 : prefixIndex;
+  return isOneOf(tokens[index], REST_PREFIXES) ? index : null;
+}
+
 /** Null when `list` is neither an interval nor a rest, and cannot be one. */
 function classifyTime(
   tokens: Token[],
@@ -129,10 +138,8 @@ function classifyTime(
   if (hasRestSuffix) {
     return {role: 'rest', start, end: suffixIndex + 1};
   }
-  const restIndex = isOneOf(prefix, INTERVAL_NOUNS)
-    ? prefixIndex - 1
-    : prefixIndex;
-  if (isOneOf(tokens[restIndex], REST_PREFIXES)) {
+  const restIndex = findRestPrefix(tokens, prefixIndex);
+  if (restIndex !== null) {
     return {role: 'rest', start: restIndex, end};
   }
   const hasNoun = isOneOf(suffix, INTERVAL_NOUNS);
@@ -158,6 +165,8 @@ export function findTimePhrases(
   head?: TokenRange,
 ): TimePhrase[] {
   const phrases: TimePhrase[] = [];
+  const isHeadBracketed =
+    head !== undefined && tokens[head.end - 1].isBracketed;
   let index = 0;
   while (index < tokens.length) {
     const isInHead = head && index >= head.start && index < head.end;
@@ -165,7 +174,7 @@ export function findTimePhrases(
     const phrase = list && classifyTime(tokens, list, head?.end);
     if (phrase) {
       const {role, start, end} = phrase;
-      const {isBracketed} = tokens[index];
+      const isBracketed = tokens[index].isBracketed && !isHeadBracketed;
       phrases.push({role, start, end, list, isBracketed});
     }
     index = list ? list.end : index + 1;

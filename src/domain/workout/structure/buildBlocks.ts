@@ -1,29 +1,30 @@
+import {countSets} from '../../blockEdits';
 import {
   MAX_BLOCKS,
   MAX_SETS_PER_BLOCK,
   MAX_SETS_PER_PRACTICE,
 } from '../../limits';
 import {createSwimSet} from '../../swimSet';
-import {countSets} from '../../blockEdits';
 import type {Block, CreateId, SwimSet} from '../../types';
 import {createFinding, type Finding, type ReportFinding} from '../diagnostics';
 import type {GroupNode, OutlineNode, SetDraft, SetNode} from '../types';
 import {refuseNode} from './outlineNodes';
 
 function createSet(draft: SetDraft, createId: CreateId): SwimSet {
-  const {kind, reps, distances, intervalsSec, labelSuffix, note} = draft;
-  const defaults = createSwimSet(createId());
-  const label = [...distances, labelSuffix].join(' ').trim();
-  return {
-    ...defaults,
-    kind,
-    reps: reps[0],
-    intervalSec: intervalsSec[0] ?? defaults.intervalSec,
-    direction: kind === 'rest' ? 'down' : 'up',
-    ladderStepSec: draft.ladderStepSec,
-    ...(label && {label}),
-    ...(note && {note}),
-  };
+  const set = createSwimSet(createId());
+  set.kind = draft.kind;
+  set.reps = draft.reps[0];
+  set.intervalSec = draft.intervalsSec[0] ?? set.intervalSec;
+  set.direction = draft.kind === 'rest' ? 'down' : 'up';
+  set.ladderStepSec = draft.ladderStepSec;
+  const label = `${draft.distances[0] ?? ''} ${draft.labelSuffix}`.trim();
+  if (label) {
+    set.label = label;
+  }
+  if (draft.note) {
+    set.note = draft.note;
+  }
+  return set;
 }
 
 /** The length of `unrollSets(nodes)`, computed without unrolling. */
@@ -39,13 +40,17 @@ function countUnrolledSets(nodes: OutlineNode[]): number {
 }
 
 function unrollSets(nodes: OutlineNode[]): SetDraft[] {
-  return nodes.flatMap(node => {
-    if (node.type === 'group') {
-      const drafts = unrollSets(node.children);
-      return Array.from({length: node.rounds[0]}, () => drafts).flat();
+  const drafts: SetDraft[] = [];
+  for (const node of nodes) {
+    if (node.type === 'set') {
+      drafts.push(node.draft);
+    } else if (node.type === 'group') {
+      for (let round = 0; round < node.rounds[0]; round++) {
+        drafts.push(...unrollSets(node.children));
+      }
     }
-    return node.type === 'set' ? [node.draft] : [];
-  });
+  }
+  return drafts;
 }
 
 /** The number of rounds of `node` and the content of one round. */

@@ -1,33 +1,20 @@
-import {checkRoundsBounds} from '../bounds';
+import {checkLaneBounds, checkRoundsBounds} from '../bounds';
 import {createFinding, type ReportFinding} from '../diagnostics';
-import {hasStatement} from '../line/classifyLine';
 import type {
   ClassifiedLine,
   GroupNode,
-  LaneSelection,
   LaneValues,
   OpenRoundsStatement,
   OutlineNode,
   Statement,
 } from '../types';
+import {
+  type Container,
+  decideEnd,
+  endsBeforeLine,
+  type OpenGroup,
+} from './openGroup';
 import {refuseNode} from './outlineNodes';
-
-/** The whole workout, or a group of rounds, while lines are added to it. */
-interface Container {
-  children: OutlineNode[];
-  /** The index in `children` of the first node after the last blank line or title. */
-  paragraphStart: number;
-  lanes: LaneSelection;
-  /** A line that is indented less is outside the container. */
-  minIndent: number;
-}
-
-interface OpenGroup extends Container {
-  line: ClassifiedLine;
-  rounds: LaneValues | null;
-  /** `undecided` until the indentation of the group's first set is known. */
-  endsAt: 'bracket' | 'outdent' | 'paragraphEnd' | 'undecided';
-}
 
 interface OutlineState {
   root: Container;
@@ -41,7 +28,9 @@ function getContainer({root, openGroups}: OutlineState): Container {
 }
 
 function addGroup(state: OutlineState, group: GroupNode): void {
-  const refusal = checkRoundsBounds(group.rounds, state.openGroups.length + 1);
+  const refusal =
+    checkLaneBounds(group.lanes) ??
+    checkRoundsBounds(group.rounds, state.openGroups.length + 1);
   if (refusal) {
     refuseNode(group, refusal, state.report);
   } else if (group.children.every(({type}) => type === 'title')) {
@@ -111,43 +100,11 @@ function closeBracket(
   closeGroup(state, {...group, rounds: group.rounds ?? rounds});
 }
 
-function endsBeforeLine(group: OpenGroup, line: ClassifiedLine): boolean {
-  const {indent, statements, followsBlankLine} = line;
-  const isOutdented = indent < group.minIndent;
-  const isIndented = indent > group.line.indent;
-  const isHeading = hasStatement(statements, 'title', 'laneSection');
-  switch (group.endsAt) {
-    case 'bracket':
-      return false;
-    case 'outdent':
-      return isOutdented;
-    case 'undecided':
-      return isOutdented || (isHeading && !isIndented);
-    default: {
-      const opensRounds = statements.some(
-        statement =>
-          statement.type === 'openRounds' && statement.scope !== 'inline',
-      );
-      return (
-        isOutdented ||
-        followsBlankLine ||
-        isHeading ||
-        (opensRounds && !isIndented)
-      );
-    }
-  }
-}
-
 /** Closes the groups that end above `line`, and lets `line` decide where a new group ends. */
 function startLine(state: OutlineState, line: ClassifiedLine): void {
   const group = closeGroupsWhile(state, other => endsBeforeLine(other, line));
-  if (
-    group?.endsAt === 'undecided' &&
-    hasStatement(line.statements, 'set', 'openRounds')
-  ) {
-    const isIndented = line.indent > group.line.indent;
-    group.endsAt = isIndented ? 'outdent' : 'paragraphEnd';
-    group.minIndent = isIndented ? group.line.indent + 1 : group.minIndent;
+  if (group) {
+    decideEnd(group, line);
   }
   if (line.followsBlankLine) {
     const container = getContainer(state);

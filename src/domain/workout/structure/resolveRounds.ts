@@ -25,6 +25,19 @@ function resolveUnpairedBracket(statement: Statement): Statement {
     : createFinding('unopenedBracket');
 }
 
+/** Turns a `Repeat 3 times` that has no sets after it onto the sets before it. */
+function resolveFinalRepeat(statement: Statement): Statement[] {
+  return statement.type === 'openRounds' &&
+    statement.scope === 'implicit' &&
+    statement.canFollowSets &&
+    statement.rounds
+    ? [
+        {type: 'repeatAbove', rounds: statement.rounds},
+        createFinding('roundsAppliedAbove'),
+      ]
+    : [statement];
+}
+
 /** True when line `index` directly follows another line and nothing to swim follows it. */
 function endsParagraph(lines: ClassifiedLine[], index: number): boolean {
   const line = lines[index];
@@ -51,25 +64,17 @@ function endsParagraph(lines: ClassifiedLine[], index: number): boolean {
  */
 export function resolveRounds(lines: ClassifiedLine[]): ClassifiedLine[] {
   const unpairedBrackets = findUnpairedBrackets(lines);
-  return lines.map((line, index) => ({
-    ...line,
-    statements: line.statements.flatMap((statement): Statement[] => {
+  return lines.map((line, index) => {
+    if (!hasStatement(line.statements, 'openRounds', 'closeRounds')) {
+      return line;
+    }
+    const isLast = endsParagraph(lines, index);
+    const statements = line.statements.flatMap(statement => {
       if (unpairedBrackets.has(statement)) {
-        return [resolveUnpairedBracket(statement)];
+        return resolveUnpairedBracket(statement);
       }
-      if (
-        statement.type === 'openRounds' &&
-        statement.scope === 'implicit' &&
-        statement.canFollowSets &&
-        statement.rounds &&
-        endsParagraph(lines, index)
-      ) {
-        return [
-          {type: 'repeatAbove', rounds: statement.rounds},
-          createFinding('roundsAppliedAbove'),
-        ];
-      }
-      return [statement];
-    }),
-  }));
+      return isLast ? resolveFinalRepeat(statement) : statement;
+    });
+    return {...line, statements};
+  });
 }

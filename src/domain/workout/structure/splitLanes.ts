@@ -1,6 +1,12 @@
 import {formatClock} from '../../clockText';
 import {createFinding, type ReportFinding} from '../diagnostics';
-import type {GroupNode, LaneValues, OutlineNode, SetNode} from '../types';
+import type {
+  GroupNode,
+  LaneValues,
+  OutlineNode,
+  SetDraft,
+  SetNode,
+} from '../types';
 import {flattenNodes} from './outlineNodes';
 
 function countLaneValues(node: SetNode | GroupNode): number {
@@ -41,30 +47,40 @@ function selectValue(values: LaneValues, position: number): LaneValues {
   return position < values.length ? [values[position]] : values.slice(-1);
 }
 
+function selectDraft(draft: SetDraft, position: number): SetDraft {
+  return {
+    kind: draft.kind,
+    reps: selectValue(draft.reps, position),
+    distances: selectValue(draft.distances, position),
+    intervalsSec: selectValue(draft.intervalsSec, position),
+    ladderStepSec: draft.ladderStepSec,
+    labelSuffix: draft.labelSuffix,
+    note: draft.note,
+  };
+}
+
 function selectLane(nodes: OutlineNode[], laneIndex: number): OutlineNode[] {
-  return nodes.flatMap((node): OutlineNode[] => {
+  const laneNodes: OutlineNode[] = [];
+  for (const node of nodes) {
     if (node.type === 'title') {
-      return [node];
+      laneNodes.push(node);
+      continue;
     }
     const position = node.lanes ? node.lanes.indexOf(laneIndex) : laneIndex;
-    if (position < 0) {
-      return [];
-    }
     if (node.type === 'group') {
-      const rounds = selectValue(node.rounds, position);
       const children = selectLane(node.children, laneIndex).filter(
         ({type}) => type !== 'title',
       );
-      return children.length > 0 ? [{...node, rounds, children}] : [];
+      // The rounds of one lane can hold sets that another lane swims once.
+      const rounds = position < 0 ? [1] : selectValue(node.rounds, position);
+      if (children.length > 0) {
+        laneNodes.push({...node, rounds, children});
+      }
+    } else if (position >= 0) {
+      laneNodes.push({...node, draft: selectDraft(node.draft, position)});
     }
-    const draft = {
-      ...node.draft,
-      reps: selectValue(node.draft.reps, position),
-      distances: selectValue(node.draft.distances, position),
-      intervalsSec: selectValue(node.draft.intervalsSec, position),
-    };
-    return [{...node, draft}];
-  });
+  }
+  return laneNodes;
 }
 
 /** Returns one outline per lane, in which no list has more than one value. */

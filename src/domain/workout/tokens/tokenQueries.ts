@@ -1,5 +1,5 @@
 import type {Token} from './tokenize';
-import {PUNCTUATION, type Vocabulary} from './vocabulary';
+import {NUMBER_WORDS, PUNCTUATION, type Vocabulary} from './vocabulary';
 
 /** The tokens from index `start` up to, and excluding, index `end`. */
 export interface TokenRange {
@@ -41,7 +41,7 @@ export function isAttached(token: Token | undefined): boolean {
 
 /** The value of a number token. NaN, which fails every comparison, for any other. */
 export function getNumber(token: Token | undefined): number {
-  return token?.kind === 'number' ? Number(token.text.replace(',', '')) : NaN;
+  return token ? token.value : NaN;
 }
 
 /** The index of the first token from `start` on that is not in `vocabulary`. */
@@ -78,10 +78,12 @@ export function joinTokens(tokens: Token[]): string {
 export function readNumberList(
   tokens: Token[],
   start: number,
-  isValid: (value: number) => boolean = Number.isInteger,
+  isValid: (value: number) => boolean,
 ): NumberList | null {
   const isInsideList =
-    tokens[start - 1]?.text === '/' && tokens[start - 2]?.kind === 'number';
+    start > 1 &&
+    tokens[start - 1]?.text === '/' &&
+    tokens[start - 2].kind === 'number';
   if (isInsideList || !isValid(getNumber(tokens[start]))) {
     return null;
   }
@@ -92,4 +94,13 @@ export function readNumberList(
     end += 2;
   }
   return {values, end};
+}
+
+/** Reads `8`, `8/6/5` or `eight` at `start`. */
+export function readCounts(tokens: Token[], start: number): NumberList | null {
+  if (tokens[start]?.kind === 'number') {
+    return readNumberList(tokens, start, Number.isInteger);
+  }
+  const value = NUMBER_WORDS.get(tokens[start]?.text);
+  return value ? {values: [value], end: start + 1} : null;
 }

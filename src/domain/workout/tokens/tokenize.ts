@@ -5,44 +5,34 @@ type TokenKind = 'number' | 'clock' | 'word' | 'symbol';
 export interface Token {
   kind: TokenKind;
   text: string;
+  /** NaN unless `kind` is `number`. */
+  value: number;
   hasSpaceBefore: boolean;
   /** True for a pair of brackets and all between them; false for an unpaired bracket. */
   isBracketed: boolean;
 }
 
-/** The first pattern that matches wins. Any other character is a symbol. */
+/** The first pattern that matches wins. A pattern must not capture. */
 const TOKEN_PATTERNS: [TokenKind, RegExp][] = [
-  ['word', /[a-z\u00df-\u1fff]+|'s\b/y],
+  ['word', /[a-z\u00df-\u1fff]+|'s\b/],
   // 3,200
-  ['number', /1?\d,\d{3}(?!\d)/y],
+  ['number', /1?\d,\d{3}(?!\d)/],
   // 1:30, :45, 0:01:30 and 1:27.5, but not the 2:10 of "lane 2:10x100"
-  ['clock', /\d{0,2}(:\d\d){1,2}(\.\d\d?)?(?!\d| ?x ?\d\d)/y],
+  ['clock', /\d{0,2}(?::\d\d){1,2}(?:\.\d\d?)?(?!\d| ?x ?\d\d)/],
   // 1.30
-  ['clock', /\d{1,2}\.\d\d(?!\d)/y],
+  ['clock', /\d{1,2}\.\d\d(?!\d)/],
   // 1,30, 1;30 and 1'30
-  ['clock', /\d[,;']\d\d(?!\d)/y],
+  ['clock', /\d[,;']\d\d(?!\d)/],
   // .45 and :5, unless the punctuation ends a word
-  ['clock', /\B(\.\d\d|:\d)(?![\d:x])/y],
-  ['number', /\d+(\.\d(?![\dx]))?/y],
+  ['clock', /\B(?:\.\d\d|:\d)(?![\d:x])/],
+  ['number', /\d+(?:\.\d(?![\dx]))?/],
+  ['symbol', /\S/],
 ];
-const WHITESPACE = /\s/;
-
-function readToken(text: string, offset: number): Token {
-  const hasSpaceBefore = WHITESPACE.test(text.charAt(offset - 1));
-  for (const [kind, pattern] of TOKEN_PATTERNS) {
-    pattern.lastIndex = offset;
-    const match = pattern.exec(text);
-    if (match) {
-      return {kind, text: match[0], hasSpaceBefore, isBracketed: false};
-    }
-  }
-  return {
-    kind: 'symbol',
-    text: text[offset],
-    hasSpaceBefore,
-    isBracketed: false,
-  };
-}
+/** Group `n` captures `TOKEN_PATTERNS[n - 1]`. */
+const TOKEN = new RegExp(
+  TOKEN_PATTERNS.map(([, pattern]) => `(${pattern.source})`).join('|'),
+  'g',
+);
 
 /** Maps the index of each paired opening bracket to the index of its closing bracket. */
 export function pairBrackets(tokens: Token[]): Map<number, number> {
@@ -78,15 +68,18 @@ export function markBrackets(tokens: Token[]): Token[] {
 /** Splits one normalized line into tokens. */
 export function tokenizeLine(text: string): Token[] {
   const tokens: Token[] = [];
-  let offset = 0;
-  while (offset < text.length) {
-    if (WHITESPACE.test(text[offset])) {
-      offset++;
-    } else {
-      const token = readToken(text, offset);
-      tokens.push(token);
-      offset += token.text.length;
-    }
+  let previousEnd = 0;
+  for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
+    const tokenText = match[0];
+    const [kind] = TOKEN_PATTERNS[match.indexOf(tokenText, 1) - 1];
+    tokens.push({
+      kind,
+      text: tokenText,
+      value: kind === 'number' ? Number(tokenText.replace(',', '')) : NaN,
+      hasSpaceBefore: match.index > previousEnd,
+      isBracketed: false,
+    });
+    previousEnd = TOKEN.lastIndex;
   }
   return markBrackets(tokens);
 }

@@ -28,6 +28,9 @@ export const UNITS = createVocabulary(
   DISTANCE_UNITS,
 );
 
+export const INTERVAL_NOUNS = createVocabulary(
+  'interval intervals int sendoff send cycle turnaround',
+);
 export const REST_WORDS = createVocabulary('rest rests resting r ri sr rst');
 /** Words that mean rest only beside a time that has no interval marker. */
 export const BREAK_WORDS = createVocabulary('break pause recovery rec between');
