@@ -1,6 +1,7 @@
 import js from '@eslint/js';
-import reactHooks from 'eslint-plugin-react-hooks';
 import {defineConfig} from 'eslint/config';
+import reactHooks from 'eslint-plugin-react-hooks';
+import importSort from 'eslint-plugin-simple-import-sort';
 import typescript from 'typescript-eslint';
 
 /** The layers of src/ that each layer may import, besides itself. */
@@ -22,6 +23,14 @@ const ALLOWED_IMPORTS = {
     'components',
   ],
 };
+
+/** Side effects, packages, layers of src/, relative paths. */
+const IMPORT_GROUPS = [
+  ['^\\u0000'],
+  ['^node:', '^@?\\w'],
+  [`^(assets|${Object.keys(ALLOWED_IMPORTS).join('|')})/`],
+  ['^\\.'],
+];
 
 const APP_RESTRICTIONS = [
   {regex: '(^|/)(dev|test)/', message: 'src/ must not import dev/ or test/.'},
@@ -63,7 +72,15 @@ export default defineConfig(
   js.configs.recommended,
   typescript.configs.recommended,
   reactHooks.configs.flat.recommended,
-  {rules: {curly: 'error', eqeqeq: 'error', 'no-nested-ternary': 'error'}},
+  {
+    plugins: {'import-sort': importSort},
+    rules: {
+      curly: 'error',
+      eqeqeq: 'error',
+      'import-sort/imports': ['error', {groups: IMPORT_GROUPS}],
+      'no-nested-ternary': 'error',
+    },
+  },
   {
     files: ['*.config.js'],
     languageOptions: {

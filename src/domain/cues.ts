@@ -3,6 +3,7 @@ import {
   getLanePhase,
   getNextSecondMs,
   getStepStartMs,
+  type LaneClock,
 } from './laneClock';
 import {findStep} from './timeline';
 import type {CueType, Lane, Step} from './types';
@@ -28,9 +29,11 @@ export interface Rollover {
   step: Step | null;
 }
 
-/** The first rollover of `lane` after `nowMs`, or null when it is waiting for a command. */
-export function findNextRollover(lane: Lane, nowMs: number): Rollover | null {
-  const clock = getLaneClock(lane, nowMs);
+/** The rollover that follows `clock`, or null when `lane` is waiting for a command. */
+export function getUpcomingRollover(
+  lane: Lane,
+  clock: LaneClock,
+): Rollover | null {
   const phase = getLanePhase(clock);
   if (clock.status !== 'running' || phase === 'untimed') {
     return null;
@@ -43,6 +46,10 @@ export function findNextRollover(lane: Lane, nowMs: number): Rollover | null {
     atMs: stepStartMs + clock.step.durationSec * 1000,
     step: findStep(lane.blocks, clock.stepIndex + 1),
   };
+}
+
+export function findNextRollover(lane: Lane, nowMs: number): Rollover | null {
+  return getUpcomingRollover(lane, getLaneClock(lane, nowMs));
 }
 
 /** True when swimmers leave the wall at the start of `step`. */

@@ -97,6 +97,14 @@ export function getStepStartMs(lane: Lane, step: Step): number {
   return lane.run.anchorMs + step.startOffsetSec * 1000;
 }
 
+/** Whole seconds, rounded up, until a scheduled start or the end of a step with an interval. */
+export function getSecondsToRollover(clock: StepClock): number {
+  return (
+    clock.startsInSec ??
+    clock.step.durationSec - Math.floor(clock.stepElapsedMs / 1000)
+  );
+}
+
 /** The derived status, with `running` split by what the lane is waiting for. */
 export type LanePhase =
   'idle' | 'scheduled' | 'timed' | 'rest' | 'untimed' | 'paused' | 'complete';

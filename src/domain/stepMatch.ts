@@ -1,5 +1,5 @@
-import {findStep, getStepIndex, type StepPosition} from './timeline';
 import {getSetStepCount} from './swimSet';
+import {findStep, getStepIndex, type StepPosition} from './timeline';
 import type {Block, Step} from './types';
 
 interface Identified {

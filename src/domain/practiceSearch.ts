@@ -1,0 +1,31 @@
+import type {SavedPractice} from './types';
+
+/** Removes differences of case, accents and apostrophe style. */
+function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase();
+}
+
+function getSearchText({name, lanes}: SavedPractice): string {
+  const labels = lanes.flatMap(({blocks}) =>
+    blocks.flatMap(({sets}) => sets.map(set => set.label)),
+  );
+  return foldText([name, ...new Set(labels)].join(' '));
+}
+
+/** The `practices` whose name or set labels contain every word of `query`. */
+export function searchPractices(
+  practices: SavedPractice[],
+  query: string,
+): SavedPractice[] {
+  const words = foldText(query).match(/\S+/g);
+  if (!words) {
+    return practices;
+  }
+  return practices.filter(practice => {
+    const searchText = getSearchText(practice);
+    return words.every(word => searchText.includes(word));
+  });
+}
