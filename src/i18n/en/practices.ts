@@ -1,0 +1,22 @@
+export const practices = {
+  title: 'Saved Practices',
+  search: 'Search',
+  clearSearch: 'Clear Search',
+  saveCurrent: 'Save Current Lanes',
+  name: 'Practice name',
+  nameRequired: 'Enter a name.',
+  load: 'Load',
+  loadNamed: 'Load %{name}',
+  preview: 'Preview',
+  previewNamed: 'Preview %{name}',
+  rename: 'Rename',
+  savedOn: 'Saved %{date}',
+  deleteMessage:
+    'The saved practice is removed. Your current lanes do not change.',
+  emptyTitle: 'No saved practices',
+  emptyMessage: 'Save today’s lanes and load them again another day.',
+  noMatchTitle: 'No matches',
+  noMatchMessage: 'No practice has “%{query}” in its name or sets.',
+  readFailureTitle: 'Could not open your practices',
+  readFailureMessage: 'Nothing was erased.',
+};

@@ -1,0 +1,40 @@
+export const workout = {
+  title: 'Type a Workout',
+  field: 'Workout',
+  placeholder:
+    'Type or paste a workout, one set a line:\n\n400 easy\n8 x 100 free on 1:20/1:30/1:45\nrest 1:00',
+  emptyPreview:
+    'Each lane’s practice appears here as you type. Nothing changes until you tap Load.',
+  seeExamples: 'See Examples',
+  previewLanes: 'Preview · %{lanes}',
+  loadInto: 'Load into',
+  allLanes: 'All five',
+  newLane: '%{name} (new)',
+  useColumn: 'Use the intervals of',
+  column: 'Lane %{number}',
+  load: {zero: 'Load', one: 'Load 1 Lane', other: 'Load %{count} Lanes'},
+  moreDiagnostics: '%{count} More',
+
+  replaceTitle: {
+    one: 'Replace a lane in progress?',
+    other: 'Replace lanes in progress?',
+  },
+  replaceMessage: '%{names} will stop and start over with the new practice.',
+  replace: 'Replace',
+
+  help: 'How to write a workout',
+  timedExample: '6 x 100 free on 1:40',
+  timedMeaning: 'Reps, distance and interval',
+  lanesExample: '8/6/5 x 100 @ 1:20/1:40/2:00',
+  lanesMeaning: 'Slashes give each lane its own reps or interval',
+  ladderExample: '4 x 100 on 1:30 -5',
+  ladderMeaning: 'A ladder: each rep 5 seconds faster',
+  restExample: 'rest 1:00',
+  restMeaning: 'A rest that counts down to the next send-off',
+  untimedExample: '400 easy',
+  untimedMeaning: 'No interval, so it ends on your call',
+  roundsExample: '3 rounds:\n    4 x 50 kick on :55\n    200 pull on 3:00',
+  roundsMeaning: 'Repeats the indented lines, or all up to a blank line',
+  oneLaneExample: 'Lane 2: 4 x 50 fly on 1:00',
+  oneLaneMeaning: 'A set for one lane only',
+};
