@@ -8,10 +8,12 @@ export const colors = {
   button: '#17181C',
   raised: '#26282F',
   backdrop: 'rgba(0, 0, 0, 0.68)',
+  pressed: 'rgba(255, 255, 255, 0.2)',
   transparent: 'transparent',
 
   cardLine: 'rgba(255, 255, 255, 0.08)',
   controlLine: '#2B2D33',
+  dashedLine: '#43454D',
   headerLine: 'rgba(255, 52, 52, 0.3)',
   primaryLine: '#FF4A4A',
   unlitSegment: '#2A2B31',
@@ -19,6 +21,7 @@ export const colors = {
 
   text: '#FFFFFF',
   textSecondary: '#A3A5AD',
+  placeholder: '#82858F',
   textOnBright: '#08090B',
   danger: '#FF7A7A',
 
@@ -72,7 +75,6 @@ export const sizes = {
 } as const;
 export const breakpoints = {medium: 600, expanded: 960} as const;
 export const opacities = {
-  pressed: 0.65,
   disabled: 0.35,
   stoppedClock: 0.64,
 } as const;

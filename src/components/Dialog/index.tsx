@@ -1,0 +1,72 @@
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {Dialog as PaperDialog} from 'react-native-paper';
+
+import {Button, type ButtonProps} from 'components/Button';
+import {Overlay} from 'components/Overlay';
+import {Text} from 'components/Text';
+import {useScreenLayout} from 'hooks/useScreenLayout';
+import {translate} from 'i18n/translate';
+import {spacing} from 'theme/tokens';
+
+import {MAX_DIALOG_WIDTH, styles} from './styles';
+
+export type DialogAction = Pick<ButtonProps, 'label' | 'onPress'>;
+
+interface Props {
+  title: string;
+  message?: string;
+  /** The preferred action first. The cancel button is added after them. */
+  actions: DialogAction[];
+  cancelLabel?: string;
+  onCancel(): void;
+  children?: ReactNode;
+}
+
+export function Dialog({
+  title,
+  message,
+  actions,
+  cancelLabel = translate('common.cancel'),
+  onCancel,
+  children,
+}: Props): ReactElement {
+  const width = Math.min(
+    useScreenLayout().width - 2 * spacing.md,
+    MAX_DIALOG_WIDTH,
+  );
+  const isOneRow = actions.length === 1;
+  return (
+    <Overlay>
+      {maxHeight => (
+        <PaperDialog visible onDismiss={onCancel} style={styles.dialog}>
+          <View style={[styles.body, {maxHeight, width}]}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {message !== undefined && (
+                <Text variant="paragraph">{message}</Text>
+              )}
+              {children}
+              <View style={[styles.actions, isOneRow && styles.actionRow]}>
+                {[...actions, {label: cancelLabel, onPress: onCancel}].map(
+                  (action, index) => (
+                    <Button
+                      key={action.label}
+                      {...action}
+                      variant={index === 0 ? 'primary' : 'neutral'}
+                      style={isOneRow && styles.rowButton}
+                    />
+                  ),
+                )}
+              </View>
+            </ScrollView>
+          </View>
+        </PaperDialog>
+      )}
+    </Overlay>
+  );
+}
