@@ -1,0 +1,88 @@
+import {
+  type Confirmation,
+  useConfirmation,
+} from 'components/Dialog/ConfirmationHost';
+import {selectDraftBlocks, selectLane} from 'data/selectors';
+import {saveDraft} from 'data/thunks/draftThunks';
+import type {LaneIdentity} from 'domain/laneList';
+import {findStepJump, type SaveMode, type StepJump} from 'domain/saveBlocks';
+import type {Step} from 'domain/types';
+import {useAppDispatch, useAppSelector} from 'hooks/useStore';
+import {describeSet} from 'i18n/describePractice';
+import {translate} from 'i18n/translate';
+import {useLoadLanes} from 'scenes/shared/useLoadLanes';
+
+function describeStep({set, rep, block, round}: Step): string {
+  const step =
+    set.kind === 'timed'
+      ? translate('editor.jumpRep', {rep: rep + 1, set: describeSet(set)})
+      : describeSet(set);
+  return block.rounds > 1
+    ? translate('editor.jumpRound', {step, round: round + 1})
+    : step;
+}
+
+function createJumpConfirmation(
+  name: string,
+  jump: StepJump,
+  saveInMode: (mode: SaveMode) => void,
+): Confirmation {
+  const {currentStep, landingClock, canKeepStep} = jump;
+  const from = describeStep(currentStep);
+  const stayAction = {
+    label: translate(
+      currentStep.set.kind === 'timed'
+        ? 'editor.stayOnRep'
+        : 'editor.stayOnSet',
+      {rep: currentStep.rep + 1},
+    ),
+    onPress: () => saveInMode('keepStep'),
+  };
+  const moveAction = {
+    label: translate('editor.saveAnyway'),
+    onPress: () => saveInMode('keepAnchor'),
+  };
+  return {
+    title: translate('editor.jumpTitle'),
+    message:
+      landingClock.status === 'complete'
+        ? translate('editor.jumpToEnd', {name, from})
+        : translate('editor.jumpToStep', {
+            name,
+            from,
+            to: describeStep(landingClock.step),
+          }),
+    actions: canKeepStep ? [stayAction, moveAction] : [moveAction],
+    cancelLabel: translate('common.keepEditing'),
+  };
+}
+
+/** Returns a function that writes the draft to its lane, asking first if that would disturb a run. */
+export function useSaveDraft(
+  onSaved: () => void,
+): (identity: LaneIdentity) => void {
+  const dispatch = useAppDispatch();
+  const showConfirmation = useConfirmation();
+  const loadLanes = useLoadLanes();
+  const {laneId, isNewWorkout} = useAppSelector(state => state.draft);
+  const lane = useAppSelector(state => selectLane(state, laneId));
+  const blocks = useAppSelector(selectDraftBlocks);
+
+  return identity => {
+    function saveInMode(mode: SaveMode): void {
+      dispatch(saveDraft(identity, mode));
+      onSaved();
+    }
+
+    if (lane && isNewWorkout) {
+      loadLanes([{...identity, id: laneId, blocks}], onSaved);
+      return;
+    }
+    const jump = lane && findStepJump(lane, blocks, Date.now());
+    if (jump) {
+      showConfirmation(createJumpConfirmation(identity.name, jump, saveInMode));
+    } else {
+      saveInMode('keepAnchor');
+    }
+  };
+}

@@ -1,0 +1,92 @@
+import {type ReactElement, useMemo} from 'react';
+import {Text, View} from 'react-native';
+
+import {ClockFace} from 'components/ClockFace';
+import {SegmentBar} from 'components/SegmentBar';
+import {getStepProgress, hasNotes} from 'domain/progress';
+import type {Lane} from 'domain/types';
+import {useLaneClock} from 'hooks/useClock';
+import {describeLaneForSpeech} from 'i18n/describeLane';
+import {getClockColor} from 'theme/clockColor';
+import {colors, laneColors} from 'theme/tokens';
+
+import {TILE} from './boardLayout';
+import {createTileStyles} from './styles';
+import {getTileContent} from './tileContent';
+
+const ONE_LINE = {allowFontScaling: false, numberOfLines: 1};
+
+interface Props {
+  lane: Lane;
+  scale: number;
+  hasRoomForNote: boolean;
+}
+
+export function Tile({lane, scale, hasRoomForNote}: Props): ReactElement {
+  const clock = useLaneClock(lane, 'second');
+  const styles = useMemo(() => createTileStyles(scale), [scale]);
+  const {signal, status, activity, rep, note} = getTileContent(lane, clock);
+  const isFilled = signal === 'sendOff';
+  const frameColor =
+    signal === 'warning' ? colors.text : laneColors[lane.color];
+  const clockColor = isFilled
+    ? colors.screen
+    : getClockColor(lane.color, clock);
+  const textStyle = {color: isFilled ? colors.screen : colors.text};
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={describeLaneForSpeech(lane, clock)}
+      style={[
+        styles.tile,
+        {borderColor: frameColor},
+        signal === 'warning' && styles.warningTile,
+        isFilled && {backgroundColor: frameColor},
+      ]}>
+      <View style={[styles.header, {backgroundColor: frameColor}]}>
+        <Text {...ONE_LINE} style={styles.name}>
+          {lane.name}
+        </Text>
+        <Text {...ONE_LINE} style={styles.status}>
+          {status}
+        </Text>
+      </View>
+      <ClockFace
+        clock={clock}
+        color={clockColor}
+        dimsWhenStopped={false}
+        style={styles.clock}
+      />
+      {hasRoomForNote && hasNotes(lane.blocks) && (
+        <View style={styles.noteBox}>
+          <Text
+            allowFontScaling={false}
+            numberOfLines={2}
+            style={[styles.note, textStyle]}>
+            {note}
+          </Text>
+        </View>
+      )}
+      <View style={styles.footer}>
+        <View style={styles.setRow}>
+          <Text
+            {...ONE_LINE}
+            adjustsFontSizeToFit
+            style={[styles.activity, textStyle]}>
+            {activity}
+          </Text>
+          <Text {...ONE_LINE} style={[styles.rep, textStyle]}>
+            {rep}
+          </Text>
+        </View>
+        <SegmentBar
+          progress={getStepProgress(clock)}
+          color={clockColor}
+          unlitColor={isFilled ? colors.unlitSegmentOnLane : undefined}
+          height={TILE.bar * scale}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import {useEffect} from 'react';
+
+import {deviceScoreboardClosed} from 'data/slices/scoreboard';
+import {useAppDispatch, useAppSelector} from 'hooks/useStore';
+import {useAppNavigation} from 'scenes/routes';
+
+export function useScoreboardViewModel(): {exitScoreboard(): void} {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const hasMovedToDisplay = useAppSelector(
+    state => state.scoreboard.location === 'external',
+  );
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () =>
+        dispatch(deviceScoreboardClosed()),
+      ),
+    [dispatch, navigation],
+  );
+
+  useEffect(() => {
+    if (hasMovedToDisplay) {
+      navigation.popToTop();
+    }
+  }, [hasMovedToDisplay, navigation]);
+
+  return {exitScoreboard: navigation.goBack};
+}

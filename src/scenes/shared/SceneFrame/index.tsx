@@ -1,0 +1,54 @@
+import type {ReactElement, ReactNode} from 'react';
+import {KeyboardAvoidingView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {commonStyles} from 'theme/commonStyles';
+import {spacing} from 'theme/tokens';
+
+import {NoticeBar} from './NoticeBar';
+import {StorageWarning} from './StorageWarning';
+import {styles} from './styles';
+
+interface Props {
+  header: ReactNode;
+  /** Stays above the keyboard, and is never covered by a notice. */
+  footer?: ReactNode;
+  /** Uses the whole screen instead of a column of readable width. */
+  isFullWidth?: boolean;
+  children: ReactNode;
+}
+
+export function SceneFrame({
+  header,
+  footer,
+  isFullWidth = false,
+  children,
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const padding = {
+    paddingTop: Math.max(insets.top, spacing.xs) + spacing.xs,
+    paddingBottom: Math.max(insets.bottom, spacing.md),
+    paddingLeft: Math.max(insets.left, spacing.md),
+    paddingRight: Math.max(insets.right, spacing.md),
+  };
+  // The keyboard covers the bottom inset, so that inset is not added to its height.
+  const keyboardOffset = spacing.sm - padding.paddingBottom;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={commonStyles.screen}>
+      <View style={[commonStyles.fill, padding]}>
+        <View style={[styles.column, !isFullWidth && styles.readableColumn]}>
+          {header}
+          <StorageWarning />
+          <View style={commonStyles.fill}>
+            {children}
+            <NoticeBar />
+          </View>
+          {footer}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
