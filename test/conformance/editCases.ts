@@ -39,9 +39,9 @@ interface Edit {
 
 /** `rounds` and `intervalSec` include values that must be clamped. */
 const editArbitrary = fc.record<Edit>({
-  type: fc.constantFrom(...EDIT_TYPES),
+  type: fc.oneof(fc.constantFrom(...EDIT_TYPES), fc.constant('changeSet')),
   rounds: fc.constantFrom(0, 1, 2, 3, 5, 99, 100),
-  reps: fc.integer({min: 1, max: 10}),
+  reps: fc.constantFrom(1, 2, 3, 5, 99),
   intervalSec: fc.oneof(
     fc.integer({min: 0, max: 150}),
     fc.constantFrom(4, 5, 3599, 3600),

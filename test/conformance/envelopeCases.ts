@@ -3,7 +3,8 @@ import {parseEnvelope} from 'domain/sync/envelope';
 
 import {buildLane} from '../builders';
 import type {ConformanceCase} from './caseFiles';
-import {buildLargestBlocks, START_MS} from './laneScenarios';
+import {buildLargestBlocks} from './idleLanes';
+import {START_MS} from './laneScenarios';
 import {buildPhoneEnvelope} from './syncCases';
 
 /** Values of every JSON type, on and beside every bound. `undefined` removes the key. */

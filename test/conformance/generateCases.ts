@@ -26,7 +26,7 @@ const casesByName = {
   clock: sampleCases(clockCaseArbitrary, 1000),
   rollovers: sampleCases(rolloverCaseArbitrary, 500),
   commands: sampleCases(commandCaseArbitrary, 1500),
-  edits: sampleCases(editCaseArbitrary, 1500),
+  edits: sampleCases(editCaseArbitrary, 2500),
   sync: [...sampleCases(syncCaseArbitrary, 300), createLargestSyncCase()],
   envelopes: createEnvelopeCases(),
 };

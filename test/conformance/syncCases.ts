@@ -17,8 +17,8 @@ import {
 import type {Lane} from 'domain/types';
 
 import {buildLane} from '../builders';
+import {buildLargestBlocks} from './idleLanes';
 import {
-  buildLargestBlocks,
   type CommandName,
   commandNameArbitrary,
   type LaneScenario,
