@@ -8,6 +8,8 @@ const DIVIDER = /^[\s=_~#*.-]*$/;
 
 /** Applied in order, after NFKC has replaced no-break spaces and full-width forms. */
 const REPLACEMENTS: [RegExp, string][] = [
+  // Control characters other than whitespace, then invisible characters.
+  [/[^\s -\uffff]/g, ''],
   [/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, ''],
   [/[\u2010-\u2015\u2212]/g, '-'],
   [/[‘’′`]/g, "'"],

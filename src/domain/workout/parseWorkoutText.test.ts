@@ -29,6 +29,7 @@ test.each([
   ['line separators', WORKOUT.replaceAll('\n', '\u2028')],
   ['a byte-order mark', `\ufeff${WORKOUT}`],
   ['tabs', WORKOUT.replace(/ +/g, '\t')],
+  ['control characters', WORKOUT.replace(/$/gm, '\0')],
   ['trailing spaces', WORKOUT.replace(/$/gm, '  ')],
   ['every line indented', WORKOUT.replace(/^/gm, '  ')],
   ['bullets after the indentation', WORKOUT.replace(/^ *(?=\S)/gm, '$&•\t')],

@@ -38,6 +38,7 @@ test.each([
   '25.01.2027',
   '5:30-7:00',
   '6:00 pm swim',
+  '5:45 swim',
   'Masters at 6:00',
   '2025 Winter Training',
   '45 minute workout',
@@ -60,6 +61,9 @@ test('says when it reads a possible set as a title', () => {
 test.each([
   'relays if there is time',
   'last 25 fast',
+  'a few rounds of:',
+  'fins for this set',
+  'coach will time these',
   '2 easy, 2 fast',
   'R1 @ 2:10',
   'take 10 seconds rest after each',

@@ -33,9 +33,7 @@ function classifyTokens(tokens: Token[]): Statement[] {
     first.type === 'finding' &&
     first.code === 'notASet';
   if (isUnread) {
-    return isTitle(tokens) || isNumberedTitle(tokens)
-      ? [{type: 'title'}]
-      : statements;
+    return isTitle(tokens) ? [{type: 'title'}] : statements;
   }
   if (
     !hasStatement(statements, 'openRounds', 'closeRounds') &&

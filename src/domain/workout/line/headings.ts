@@ -43,6 +43,12 @@ const FOCUS_WORDS = createVocabulary(`
   swim kick pull drill drills sprint sprints technique speed endurance aerobic
   threshold work loosen down
 `);
+/** Words of an instruction such as `fins for this set`, which is not a title. */
+const SENTENCE_WORDS = createVocabulary(
+  'this each every all whole entire between if your will is for',
+  REST_WORDS,
+);
+const REPETITION_WORDS = createVocabulary('rounds times repeat twice x');
 const TITLE_ENDINGS = createVocabulary(': , ( .');
 
 /** True when the only words of `tokens` are units and the like: `900 yds, 11:15 min`. */
@@ -84,14 +90,16 @@ function getLeadingWords(tokens: Token[]): Token[] {
   return (end < 0 ? tokens : tokens.slice(0, end)).filter(isWord);
 }
 
+function isShortPhrase(words: Token[]): boolean {
+  return (
+    words.length <= MAX_TITLE_WORDS && !includesOneOf(words, SENTENCE_WORDS)
+  );
+}
+
 /** True when `tokens` starts with the name of a part of a practice: `Cool down: 200`. */
 export function startsWithSection(tokens: Token[]): boolean {
   const words = getLeadingWords(tokens);
-  return (
-    words.length <= MAX_TITLE_WORDS &&
-    includesOneOf(words, SECTION_WORDS) &&
-    !includesOneOf(words, REST_WORDS)
-  );
+  return isShortPhrase(words) && includesOneOf(words, SECTION_WORDS);
 }
 
 /** True for `Main set: 1600`, `Kick set - 20 min` and `== Warm-up: 600`. */
@@ -134,6 +142,12 @@ export function isTitle(tokens: Token[]): boolean {
     tokens[0].text === '=' ||
     tokens.at(-1)?.text === ':' ||
     startsWithSection(tokens) ||
+    (isShortPhrase(words) && isNumberedTitle(tokens)) ||
     (isWord(tokens[0]) && words.every(word => isOneOf(word, FOCUS_WORDS)));
-  return hasTitleForm && !hasMarkedInterval(tokens);
+  // A title gets no diagnostic, so it must not hide an interval or rounds.
+  return (
+    hasTitleForm &&
+    !hasMarkedInterval(tokens) &&
+    !includesOneOf(tokens, REPETITION_WORDS)
+  );
 }

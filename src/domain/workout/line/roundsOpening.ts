@@ -97,6 +97,14 @@ function enclosesSets(inner: Token[], trailing: Token[]): boolean {
   );
 }
 
+/** True for the `4 x 50` of `2 x 4 x 50`; false for the `50 x-over` of `8 x 50 x-over`. */
+function startsWithReps(tokens: Token[]): boolean {
+  const head = readRepeatHead(tokens, 0);
+  return (
+    head !== null && (head.distances.length > 0 || head.reps[0] < POOL_LENGTH)
+  );
+}
+
 function hasSet(tokens: Token[]): boolean {
   return !hasOnlyAmounts(tokens) && findSetHead(tokens) !== null;
 }
@@ -122,7 +130,7 @@ function readBracketedBody(
 }
 
 function readPlainBody(body: Token[], isExplicit: boolean): RoundsBody | null {
-  if (readRepeatHead(body, 0) || (isExplicit && hasSet(body))) {
+  if (startsWithReps(body) || (isExplicit && hasSet(body))) {
     return {scope: 'inline', body, isEnclosed: false};
   }
   const isRemark =

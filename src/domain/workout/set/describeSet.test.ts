@@ -14,6 +14,7 @@ test.each([
   ['4x200 breaststroke on 4:00', '200', 'breaststroke'],
   ['Kick – 4 x 75 on 1:35', '75 kick', undefined],
   ['300 - 4 x 75 on 1:20', '75', undefined],
+  ['4x100 on 1:30 -5 if easy', '100', '-5 if easy'],
   ['12 minute warm-up', 'warm-up', undefined],
   ['6 x 1:00 vertical kick', undefined, 'vertical kick'],
 ])('gives %s the label %s and the note %s', (text, label, note) => {

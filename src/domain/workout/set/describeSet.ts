@@ -3,6 +3,7 @@ import {countCodePoints} from '../../text';
 import type {Token} from '../tokens/tokenize';
 import {
   isAttached,
+  isNumeric,
   isOneOf,
   isWord,
   joinTokens,
@@ -27,7 +28,9 @@ const ABBREVIATIONS = createVocabulary(
 const WORD_JOINERS = createVocabulary('/ -');
 
 function formatTokens(tokens: Token[]): string {
-  const start = skipTokens(tokens, 0, PUNCTUATION);
+  const isSignedNumber =
+    tokens[0]?.hasSpaceBefore && isNumeric(tokens[1]) && isAttached(tokens[1]);
+  const start = isSignedNumber ? 0 : skipTokens(tokens, 0, PUNCTUATION);
   const end = skipTokens(tokens, tokens.length - 1, PUNCTUATION, -1) + 1;
   return joinTokens(
     tokens

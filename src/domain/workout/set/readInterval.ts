@@ -2,20 +2,15 @@ import type {Token} from '../tokens/tokenize';
 import {
   getNumber,
   includesOneOf,
-  isAttached,
   isLineEnd,
+  isNumeric,
   isOneOf,
   omitBracketed,
   skipTokens,
-  type TokenRange,
 } from '../tokens/tokenQueries';
-import {
-  createVocabulary,
-  INTERVAL_NOUNS,
-  PUNCTUATION,
-} from '../tokens/vocabulary';
+import {createVocabulary, PUNCTUATION} from '../tokens/vocabulary';
 import {isPoolDistance} from './distances';
-import {readDuration} from './durations';
+import {mentionsLadder, readLadder} from './ladder';
 import type {SetHead} from './setHead';
 import {
   createTiming,
@@ -31,12 +26,8 @@ const MIN_SEC_PER_100 = 45;
 /** An unmarked time below this is as likely a rest as an interval. */
 const MIN_UNMARKED_INTERVAL_SEC = 30;
 
+const ALTERNATIVE_SEPARATORS = createVocabulary(', or');
 const NON_REST_PREFIXES = createVocabulary('no without the extra');
-const CHANGE_WORDS = createVocabulary(`
-  descend descending ascend ascending drop dropping add decrease decreasing
-  increase increasing reduce reducing
-`);
-const SIGNS = createVocabulary('+ -');
 const ALTERNATION_WORDS = createVocabulary(
   'alt alternate alternating odd odds even evens',
 );
@@ -48,6 +39,18 @@ function isTooFast(intervalsSec: number[], {distances}: SetHead): boolean {
   );
   return intervalsSec.some(
     seconds => seconds < (distance / 100) * MIN_SEC_PER_100,
+  );
+}
+
+/** A time in brackets is a note, unless a marker says otherwise. */
+function canBeInterval({role, isBracketed}: TimePhrase): boolean {
+  return role === 'interval' || (role === 'unmarked' && !isBracketed);
+}
+
+/** True for the `1:00` of `6 x 1:00 vertical kick`. */
+function isRepDuration({role, start}: TimePhrase, head: SetHead): boolean {
+  return (
+    role === 'unmarked' && start === head.end && head.distances.length === 0
   );
 }
 
@@ -93,8 +96,26 @@ function isAmbiguous(
   const mayBeRepOrDistance =
     isBareList(list) &&
     (value < MIN_BARE_INTERVAL_SEC || isPoolDistance(value));
-  const hasPlaceMarker = tokens[list.start - 1]?.text === 'at';
-  return isBracketed || (mayBeRepOrDistance && (!endsLine || hasPlaceMarker));
+  const hasAtMarker = tokens[list.start - 1]?.text === 'at';
+  return isBracketed || (mayBeRepOrDistance && (!endsLine || hasAtMarker));
+}
+
+/** True for the 55 of `on 45 or 55` and of `on 45, 55`. */
+function hasBareAlternative(tokens: Token[], {end}: TimePhrase): boolean {
+  const index = skipTokens(tokens, end, ALTERNATIVE_SEPARATORS);
+  return (
+    getNumber(tokens[index]) >= MIN_BARE_INTERVAL_SEC &&
+    (tokens[end].text === 'or' ||
+      isLineEnd(tokens, index + 1) ||
+      isNumeric(tokens[skipTokens(tokens, index + 1, ALTERNATIVE_SEPARATORS)]))
+  );
+}
+
+/** The number of reps, or of distances in `100-200-300`. */
+function countSwims(tokens: Token[], head: SetHead): number {
+  return head.reps[0] > 1
+    ? head.reps[0]
+    : omitBracketed(tokens).map(getNumber).filter(isPoolDistance).length;
 }
 
 function mentionsRest(tokens: Token[]): boolean {
@@ -102,32 +123,6 @@ function mentionsRest(tokens: Token[]): boolean {
     ({text}, index) =>
       text === 'rest' && !isOneOf(tokens[index - 1], NON_REST_PREFIXES),
   );
-}
-
-/** True for a ladder in words, such as `drop the interval by 5`. */
-function mentionsLadder(tokens: Token[]): boolean {
-  return (
-    includesOneOf(tokens, INTERVAL_NOUNS) && includesOneOf(tokens, CHANGE_WORDS)
-  );
-}
-
-/** Reads the ` -5` or ` +:05` at `start`. */
-function readLadderStep(
-  tokens: Token[],
-  start: number,
-): (TokenRange & {stepSec: number}) | null {
-  const sign = tokens[start];
-  const isSigned =
-    isOneOf(sign, SIGNS) &&
-    sign.hasSpaceBefore &&
-    isAttached(tokens[start + 1]);
-  const step = isSigned ? readDuration(tokens, start + 1) : null;
-  if (!step || !Number.isInteger(step.seconds)) {
-    return null;
-  }
-  // Subtraction, because negation turns "-0" into negative zero.
-  const stepSec = sign.text === '-' ? 0 - step.seconds : step.seconds;
-  return {start, end: step.end, stepSec};
 }
 
 /** Adds the rest of `6 x :30 kick, :15 rest` to the time of each rep. */
@@ -158,34 +153,38 @@ function createUntimedTiming(hasRest: boolean): SetTiming {
 export function readInterval(tokens: Token[], head: SetHead): SetTiming {
   const phrases = findTimePhrases(tokens, head);
   const rest = phrases.find(({role}) => role === 'rest');
-  const [phrase, ...others] = rankCandidates(phrases, head);
+  const [phrase] = rankCandidates(phrases, head);
   if (!phrase) {
     return createUntimedTiming(rest !== undefined);
   }
   const timing = createTiming(tokens, phrase);
-  const isRepDuration = ({role, start}: TimePhrase): boolean =>
-    role === 'unmarked' && start === head.end && head.distances.length === 0;
-  if (rest && isRepDuration(phrase)) {
+  if (rest && isRepDuration(phrase, head)) {
     return addRest(timing, createTiming(tokens, rest));
   }
 
-  const step = readLadderStep(tokens, phrase.end);
-  const ladder = step && isLineEnd(tokens, step.end) ? step : null;
-  const hasOtherTimes = !others.every(isRepDuration);
+  const ladder = readLadder(tokens, phrase.end);
+  const hasOtherTimes =
+    hasBareAlternative(tokens, phrase) ||
+    phrases.some(
+      other =>
+        other !== phrase &&
+        other.end !== ladder?.end &&
+        canBeInterval(other) &&
+        !isRepDuration(other, head),
+    );
   const timeCount = timing.intervalsSec.length;
-  const swimCount =
-    head.form === 'distance' ? head.distances.length : head.reps[0];
   const codes = selectCodes({
     ambiguousTime:
       isAmbiguous(tokens.slice(0, ladder?.start), phrase, head) ||
       (!rest && mentionsRest(tokens)),
     severalTimes: hasOtherTimes,
     intervalTooFast: isTooFast(timing.intervalsSec, head),
-    ladderIgnored: step !== ladder || (!ladder && mentionsLadder(tokens)),
+    ladderIgnored: !ladder && mentionsLadder(tokens, phrase.end),
     listMayBePerRep:
       timeCount > 1 &&
       head.reps.length === 1 &&
-      (timeCount === swimCount || includesOneOf(tokens, ALTERNATION_WORDS)),
+      (timeCount === countSwims(tokens, head) ||
+        includesOneOf(tokens, ALTERNATION_WORDS)),
   });
   return {
     ...timing,

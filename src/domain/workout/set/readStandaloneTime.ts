@@ -7,11 +7,13 @@ import {
 } from '../tokens/tokenQueries';
 import {createVocabulary, SWIM_WORDS} from '../tokens/vocabulary';
 import {createTiming, selectCodes, type SetTiming} from './setTiming';
-import {isBareList} from './timeLists';
+import {isBareList, type TimeList} from './timeLists';
 import {findTimePhrases, type TimePhrase} from './timePhrases';
 
 /** A time after more words than this is part of a sentence. */
 const MAX_LEADING_WORDS = 4;
+/** From `10:00 swim` up, the time is more likely a duration than an hour. */
+const MIN_PLAIN_SWIM_SEC = 600;
 
 const PER_REP_WORDS = createVocabulary('each every between per');
 const PER_ROUND_WORDS = createVocabulary('round rounds set sets');
@@ -28,6 +30,17 @@ function isRestSet(
   return !isRoundNumber && !isPerRep && !isRemark;
 }
 
+/** True for `5:30-7:00` and `5:30 swim`, which say when the practice is. */
+function mayBeStartTime(tokens: Token[], list: TimeList): boolean {
+  const hasOnlySwim = tokens.every(
+    ({text}) => text === 'swim' || !SWIM_WORDS.has(text),
+  );
+  return (
+    list.hasRange ||
+    (hasOnlySwim && list.durations[0].seconds < MIN_PLAIN_SWIM_SEC)
+  );
+}
+
 function isTimedSwim(tokens: Token[], phrase: TimePhrase): boolean {
   const {start, end, list, role, isBracketed} = phrase;
   if (isBracketed || tokens[start].text === 'at') {
@@ -36,8 +49,7 @@ function isTimedSwim(tokens: Token[], phrase: TimePhrase): boolean {
   const hasSwimWord = includesOneOf(tokens, SWIM_WORDS);
   const {form} = list.durations[0];
   if (role === 'interval' || form === 'clock' || form === 'bare') {
-    // "5:30" and "5:30-7:00" are as often the time of the practice.
-    return hasSwimWord && !list.hasRange;
+    return hasSwimWord && !mayBeStartTime(tokens, list);
   }
   return hasSwimWord || start === 0 || isLineEnd(tokens, end);
 }

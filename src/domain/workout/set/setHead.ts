@@ -5,11 +5,11 @@ import {
   isOneOf,
   isWord,
   readCounts,
-  skipTokens,
   type TokenRange,
 } from '../tokens/tokenQueries';
 import {
   createVocabulary,
+  LABEL_WORDS,
   MULTIPLIERS,
   PACE_WORDS,
   REST_WORDS,
@@ -30,7 +30,7 @@ export interface SetHead extends TokenRange {
   repsRange?: TokenRange;
 }
 
-const REP_NOUNS = createVocabulary('times sets reps repeats lots of by');
+const REP_NOUNS = createVocabulary('times sets reps repeats lots');
 /** What a count with no interval must count in order to be a set. */
 const COUNTED_NOUNS = createVocabulary(`
   swims starts dives turns finishes sprints laps lengths widths relays bobs
@@ -40,26 +40,36 @@ const NON_COUNT_SUFFIXES = createVocabulary(
   UNITS,
   REST_WORDS,
 );
-const RANGE_WORDS = createVocabulary('to or');
+const RANGE_SEPARATORS = createVocabulary('- to or');
 const ORDINAL_PREFIXES = createVocabulary('# set round rd r no number rep');
 
 /** True for the 6 of `4-6` and of `4 or 6`. */
 function isRangeEnd(tokens: Token[], index: number): boolean {
-  const separator = tokens[index - 1];
-  const isRange =
-    isOneOf(separator, RANGE_WORDS) ||
-    (separator?.text === '-' && !separator.hasSpaceBefore);
-  return isRange && getNumber(tokens[index - 2]) < POOL_LENGTH;
+  const lower = getNumber(tokens[index - 2]);
+  return (
+    isOneOf(tokens[index - 1], RANGE_SEPARATORS) &&
+    lower < getNumber(tokens[index]) &&
+    !isOneOf(tokens[index - 3], ORDINAL_PREFIXES)
+  );
 }
 
+/** The index after the `x` or `sets of` at `index`, or `index` itself when there is none. */
 function readMultiplierEnd(tokens: Token[], index: number): number {
+  const token = tokens[index];
+  const next = tokens[index + 1];
   // The bracket of "(4-6) x 50".
-  const isInBrackets =
-    tokens[index]?.text === ')' && isRangeEnd(tokens, index - 1);
-  const multiplierIndex = isInBrackets ? index + 1 : index;
-  return isOneOf(tokens[multiplierIndex], MULTIPLIERS)
-    ? multiplierIndex + 1
-    : skipTokens(tokens, index, REP_NOUNS);
+  if (
+    token?.text === ')' &&
+    next?.text === 'x' &&
+    isRangeEnd(tokens, index - 1)
+  ) {
+    return index + 2;
+  }
+  if (isOneOf(token, REP_NOUNS) && getNumber(tokens[index - 1]) < POOL_LENGTH) {
+    return next?.text === 'of' ? index + 2 : index + 1;
+  }
+  const isFootnote = token?.text === '*' && !isNumeric(next);
+  return isOneOf(token, MULTIPLIERS) && !isFootnote ? index + 1 : index;
 }
 
 /** The 4 of `x 4` at `index`, or null. */
@@ -164,14 +174,21 @@ export function readDistanceHead(
   hasInterval: boolean,
 ): SetHead | null {
   const distances = readDistances(tokens, start);
-  if (!distances || !(distances.isCertain || (hasInterval && start === 0))) {
+  if (!distances) {
     return null;
   }
-  const {values, end, isPlural} = distances;
-  const isRestOrPace = isPlural
-    ? isOneOf(tokens[end], REST_WORDS)
-    : isOneOf(tokens[end], PACE_WORDS) && !hasInterval;
-  return isRestOrPace
+  const {values, end, isPlural, isCertain} = distances;
+  // Pools of 20 and 33 yards give distances such as "40 free".
+  const isShownByContext =
+    (hasInterval && start === 0) ||
+    (values[0] > POOL_LENGTH && isOneOf(tokens[end], LABEL_WORDS));
+  if (!isCertain && !isShownByContext) {
+    return null;
+  }
+  const isRest =
+    isOneOf(tokens[end], REST_WORDS) && (isPlural || end === tokens.length - 1);
+  const isPace = isOneOf(tokens[end], PACE_WORDS) && !hasInterval;
+  return isRest || isPace
     ? null
     : addTrailingReps(tokens, {
         form: 'distance',

@@ -4,6 +4,7 @@ import {
   isAttached,
   isOneOf,
   isWord,
+  skipTokens,
   type TokenRange,
 } from '../tokens/tokenQueries';
 import {
@@ -43,16 +44,16 @@ export function isPerDistanceSuffix(tokens: Token[], index: number): boolean {
 /** Extends `lower` over the rest of its range. Null when no range follows it. */
 function readRange(tokens: Token[], lower: Duration): Duration | null {
   const separator = tokens[lower.end];
-  const upper = isOneOf(separator, RANGE_SEPARATORS)
-    ? readDuration(tokens, lower.end + 1)
-    : null;
+  const upperIndex = skipTokens(tokens, lower.end, RANGE_SEPARATORS);
+  const upper =
+    upperIndex > lower.end ? readDuration(tokens, upperIndex) : null;
   if (!upper) {
     return null;
   }
   const isLongerTime = upper.form !== 'bare' && upper.seconds > lower.seconds;
   if (
     !isLongerTime &&
-    !(isAttached(separator) && isAttached(tokens[lower.end + 1]))
+    !(isAttached(separator) && isAttached(tokens[upperIndex]))
   ) {
     return null;
   }

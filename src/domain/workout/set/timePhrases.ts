@@ -49,7 +49,7 @@ const REST_PREFIXES = createVocabulary('break pause', REST_WORDS);
 /** Words before a time that is a goal or a result. */
 const GOAL_PREFIXES = createVocabulary(`
   in hold holding held under sub goal target aim avg average averaging than
-  went base best pb css + <
+  went time times split base best pb css + <
 `);
 /** Words after a time that is a pace, a gap or a time of day. */
 const NON_INTERVAL_SUFFIXES = createVocabulary(
@@ -78,7 +78,9 @@ function isCount(tokens: Token[], list: TimeList): boolean {
   return (
     isBareList(list) &&
     (isOneOf(tokens[end], COUNT_SUFFIXES) ||
-      (isWord(tokens[end]) && isOneOf(tokens[end + 1], PACE_WORDS)) ||
+      (isPoolDistance(getNumber(tokens[start])) &&
+        isWord(tokens[end]) &&
+        isOneOf(tokens[end + 1], PACE_WORDS)) ||
       isOneOf(tokens[start - 1], BREATHING_WORDS) ||
       (isOneOf(tokens[start - 2], BREATHING_WORDS) &&
         tokens[start].text.length === 1))

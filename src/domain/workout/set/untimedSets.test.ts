@@ -38,6 +38,8 @@ test.each([
   ['4 starts', 4, 'starts', undefined],
   ['4x100 on base +5', 4, '100', 'on base +5'],
   ['100 fast in 1:08', 1, '100 fast', 'in 1:08'],
+  ['200 back, time 2:50', 1, '200 back', 'time 2:50'],
+  ['Cool down: 80 easy', 1, '80 easy', 'cool down'],
   ['4x100 (1:15)', 4, '100', '(1:15)'],
   ['3x200 @ 1:25 pace', 3, '200', '@ 1:25 pace'],
   ['3x200 @ 1:25/100', 3, '200', '@ 1:25/100'],

@@ -33,6 +33,7 @@ describe('lists', () => {
     ['4x200 @ 3:00, 3:15, 3:30', '1 spacedLaneList'],
     ['4x200 @ 3:00/15/30', '1 ambiguousTime'],
     ['3x200 @ 3:00/3:15/3:30', '1 listMayBePerRep'],
+    ['150-175-200 @ 3:00/3:15/3:30', '1 listMayBePerRep'],
     ['6x200 alternating @ 3:00/3:15/3:30', '1 listMayBePerRep'],
     ['3 rounds\n4x200 @ 3:00/3:15/3:30', '2 listMayBePerRound'],
   ])('reads %j as three lanes and reports %s', (text, expected) => {

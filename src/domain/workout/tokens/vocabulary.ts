@@ -63,7 +63,7 @@ export const SWIM_WORDS = createVocabulary(
 
 /** Words that can precede a set or a count of rounds without changing it. */
 export const LEAD_IN_WORDS = createVocabulary(
-  'a an the then and do go finish with timed',
+  'a an the then and do go finish with timed fins paddles buoy snorkel board',
   SWIM_WORDS,
 );
 
