@@ -1,6 +1,11 @@
+import {playLane} from 'domain/commands';
 import {IDLE_RUN} from 'domain/runState';
 import {createSwimSet} from 'domain/swimSet';
-import type {Block, CreateId, Lane, SwimSet} from 'domain/types';
+import type {SyncEnvelope} from 'domain/sync/envelope';
+import type {Block, CreateId, Lane, SavedPractice, SwimSet} from 'domain/types';
+
+/** The system time at the start of each Jest test: 6:00:00 in the tests' time zone. */
+export const START_MS = Date.parse('2027-01-11T06:00:00+05:30');
 
 /** Returns a `CreateId` that yields `prefix-1`, `prefix-2` and so on. */
 export function createIdSequence(prefix = 'id'): CreateId {
@@ -33,6 +38,44 @@ export function buildLane({
     blocks: [buildBlock(sets, rounds)],
     run: IDLE_RUN,
     updatedAt: 0,
+    ...fields,
+  };
+}
+
+/** A lane that at `nowMs` has been running for `elapsedSec`. */
+export function buildRunningLane(
+  elapsedSec: number,
+  fields?: Parameters<typeof buildLane>[0],
+  nowMs = START_MS,
+): Lane {
+  return playLane(buildLane(fields), nowMs - elapsedSec * 1000);
+}
+
+export function buildPractice(
+  fields: Partial<SavedPractice> = {},
+): SavedPractice {
+  return {
+    id: createId(),
+    name: 'Practice',
+    savedAtMs: 0,
+    lanes: [{name: 'Sprint', color: 'cyan', blocks: [buildBlock()]}],
+    ...fields,
+  };
+}
+
+/** An envelope from the phone that is not a reply. */
+export function buildEnvelope(
+  fields: Partial<SyncEnvelope> = {},
+): SyncEnvelope {
+  return {
+    v: 1,
+    lanes: [],
+    watchLaneIds: [],
+    sentAtMs: 0,
+    origin: 'phone',
+    tombstones: [],
+    revision: 0,
+    replyToMs: null,
     ...fields,
   };
 }

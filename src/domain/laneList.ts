@@ -17,10 +17,13 @@ export interface LaneAssignment extends LaneProgram {
   id: string;
 }
 
-/** The lowest "Lane N" that none of `lanes` is named. */
-export function getDefaultLaneName(lanes: LaneIdentity[]): string {
+/** The lowest "Lane N", from `firstNumber` up, that none of `lanes` is named. */
+export function getDefaultLaneName(
+  lanes: LaneIdentity[],
+  firstNumber = 1,
+): string {
   const names = new Set(lanes.map(lane => lane.name));
-  let laneNumber = 1;
+  let laneNumber = firstNumber;
   while (names.has(`Lane ${laneNumber}`)) {
     laneNumber++;
   }

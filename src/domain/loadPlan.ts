@@ -43,7 +43,8 @@ export function getLoadTargets(
     targets.push({
       position,
       laneId: null,
-      name: name && isNameUnused ? name : getDefaultLaneName(targets),
+      name:
+        name && isNameUnused ? name : getDefaultLaneName(targets, position + 1),
       color: color && isColorUnused ? color : getFirstUnusedColor(targets),
     });
   }

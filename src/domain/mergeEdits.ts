@@ -2,7 +2,8 @@
 // is the editor's copy, and `current` is the value now, which another writer
 // may have changed.
 import {findExceededLimit} from './blockEdits';
-import type {Block} from './types';
+import {changeInterval} from './swimSet';
+import type {Block, SwimSet} from './types';
 
 export function hasSameContent<Value>(first: Value, second: Value): boolean {
   return first === second || JSON.stringify(first) === JSON.stringify(second);
@@ -44,10 +45,15 @@ function mergeLists<Item extends {id: string}>(
   return [...keptItems, ...addedItems];
 }
 
+function mergeSet(base: SwimSet, edited: SwimSet, current: SwimSet): SwimSet {
+  const merged = mergeFields(base, edited, current);
+  return changeInterval(merged, merged.intervalSec);
+}
+
 function mergeBlock(base: Block, edited: Block, current: Block): Block {
   return {
     ...mergeFields(base, edited, current),
-    sets: mergeLists(base.sets, edited.sets, current.sets, mergeFields),
+    sets: mergeLists(base.sets, edited.sets, current.sets, mergeSet),
   };
 }
 

@@ -101,6 +101,12 @@ function getRunAfterSave(
   if (phase === 'paused') {
     return createPausedRun(step, getKeptElapsedMs(clock, step), nowMs);
   }
+  // Time spent in an untimed step does not count toward a step that replaces it.
+  const isStillUntimed =
+    isSameStep(clock.step, step) && step.set.kind === 'untimed';
+  if (phase === 'untimed' && !isStillUntimed) {
+    return createRunningRun(step, nowMs);
+  }
   return deriveRun(editedLane, step, getStepStartMs(lane, clock.step), nowMs);
 }
 

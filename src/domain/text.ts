@@ -7,7 +7,20 @@ export function truncateText(text: string, maxLength: number): string {
   return Array.from(text).slice(0, maxLength).join('').trimEnd();
 }
 
-/** Trims `text` and replaces each run of whitespace with one space. */
-export function collapseWhitespace(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
+function isUnpairedSurrogate(codePoint: string): boolean {
+  return (
+    codePoint.length === 1 && codePoint >= '\ud800' && codePoint <= '\udfff'
+  );
+}
+
+/** Swift's JSON decoder rejects unpaired surrogates, which would stop all sync with the watch. */
+export function removeUnpairedSurrogates(text: string): string {
+  return Array.from(text)
+    .filter(codePoint => !isUnpairedSurrogate(codePoint))
+    .join('');
+}
+
+/** Prepares typed `text` for storage: well-formed, trimmed, and with single spaces. */
+export function normalizeText(text: string): string {
+  return removeUnpairedSurrogates(text).trim().replace(/\s+/g, ' ');
 }

@@ -7,5 +7,12 @@ export function describeDiagnostic({
   lineNumber,
   params,
 }: Diagnostic): string {
-  return translate(`workoutDiagnostics.${code}`, {...params, lineNumber});
+  const values = Object.entries(params).map(([name, value]) => [
+    name,
+    value.toLocaleString('en-US'),
+  ]);
+  return translate(`workoutDiagnostics.${code}`, {
+    ...Object.fromEntries(values),
+    lineNumber,
+  });
 }

@@ -17,9 +17,7 @@ import {
 
 const ICON_FONT_DIRECTORY =
   'node_modules/@react-native-vector-icons/material-design-icons/fonts';
-const TARGET_NAMES = ['Deckhand', 'DeckhandWatch'].filter(targetName =>
-  hasProjectFile(`ios/${targetName}`),
-);
+const TARGET_NAMES = ['Deckhand', 'DeckhandWatch'];
 
 const project = XcodeProject.open(
   path.join(PROJECT_ROOT, 'ios/Deckhand.xcodeproj/project.pbxproj'),

@@ -9,6 +9,7 @@ import {flushScheduledCallbacks} from '../timers';
 import {startAudioCues} from './audioCues';
 import {startExternalScoreboard} from './externalScoreboard';
 import {startKeepAwake} from './keepAwake';
+import {startNoticeExpiry} from './noticeExpiry';
 import {startWatchSync} from './watchSync';
 
 /** Connects the rehydrated `store` to `services`, independently of the open screen. */
@@ -21,6 +22,7 @@ export function startObservers(
     startAudioCues(store, services.audioCue),
     startExternalScoreboard(store, services.externalDisplay, scoreboardView),
     startKeepAwake(store, services.keepAwake),
+    startNoticeExpiry(store),
     startWatchSync(store, services.watchLink),
   ];
   const appStateSubscription = AppState.addEventListener('change', appState => {

@@ -1,3 +1,4 @@
+import {removeUnpairedSurrogates} from '../text';
 import type {SourceLine} from './types';
 
 const TAB_WIDTH = 4;
@@ -24,7 +25,10 @@ const REPLACEMENTS: [RegExp, string][] = [
 function normalizeCharacters(text: string): string {
   return REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text.replaceAll('½', '.5').normalize('NFKC').toLowerCase(),
+    removeUnpairedSurrogates(text)
+      .replaceAll('½', '.5')
+      .normalize('NFKC')
+      .toLowerCase(),
   );
 }
 

@@ -18,6 +18,7 @@ export const home = {
   bottom: 'On the bottom',
   nextTen: 'On the next :10',
   now: 'Now',
+  nowHint: 'No countdown',
   startsIn: 'in %{time}',
   pauseAll: 'Pause All',
   resetAll: 'Reset All',
