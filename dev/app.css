@@ -32,3 +32,6 @@ body,
 #root * {
   scrollbar-width: none;
 }
+::selection {
+  background: #c91d2499;
+}

@@ -27,7 +27,6 @@ export default defineConfig(({mode}) => {
   const define = {global: 'globalThis', __DEV__: String(mode !== 'production')};
   return {
     root: import.meta.dirname,
-    cacheDir: '../node_modules/.vite',
     define,
     plugins: [react(), createWorkletsPlugin()],
     resolve: {

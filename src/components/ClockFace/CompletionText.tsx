@@ -3,13 +3,15 @@ import {Text} from 'react-native';
 
 import type {DigitAlignment} from 'components/DigitLine';
 import {translate} from 'i18n/translate';
-import {LINE_HEIGHT_EM, type Size} from 'theme/clockMetrics';
+import type {Size} from 'theme/clockMetrics';
 
 import {styles} from './styles';
 
 // The widths of "SET COMPLETE" and of "COMPLETE" in Nunito Black, rounded up.
-const ONE_LINE_WIDTH_EM = 7.8;
-const TWO_LINE_WIDTH_EM = 5.7;
+const ONE_LINE_WIDTH_EM = 8;
+const TWO_LINE_WIDTH_EM = 5.9;
+/** The least that keeps capitals above the font's descent unclipped. */
+const LINE_HEIGHT_EM = 1.12;
 
 interface Props {
   box: Size;
@@ -31,7 +33,15 @@ export function CompletionText({box, color, align}: Props): ReactElement {
   return (
     <Text
       allowFontScaling={false}
-      style={[styles.completionText, {color, fontSize, textAlign: align}]}>
+      style={[
+        styles.completionText,
+        {
+          color,
+          fontSize,
+          lineHeight: fontSize * LINE_HEIGHT_EM,
+          textAlign: align,
+        },
+      ]}>
       {translate('lane.setComplete')}
     </Text>
   );

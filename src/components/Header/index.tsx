@@ -8,6 +8,7 @@ import type {LaneColor} from 'domain/types';
 import {useScreenLayout} from 'hooks/useScreenLayout';
 import {translate} from 'i18n/translate';
 import {commonStyles} from 'theme/commonStyles';
+import {shrinkForLength} from 'theme/textFit';
 import {MAX_BAR_FONT_SCALE} from 'theme/typography';
 
 import {styles} from './styles';
@@ -27,14 +28,17 @@ export function HeaderBar({children}: {children: ReactNode}): ReactElement {
 }
 
 export function HeaderTitle({title}: {title: string}): ReactElement {
-  const {isTablet} = useScreenLayout();
+  const {isNarrow, isTablet} = useScreenLayout();
   return (
     <Text
       role="heading"
       variant={isTablet ? 'title' : 'heading'}
       numberOfLines={1}
       maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      style={commonStyles.shrink}>
+      style={[
+        commonStyles.shrink,
+        isNarrow && {fontSize: shrinkForLength(title, 19, 15)},
+      ]}>
       {title}
     </Text>
   );

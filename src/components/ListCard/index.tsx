@@ -4,14 +4,20 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {View} from 'react-native';
+import {type StyleProp, View, type ViewStyle} from 'react-native';
 
 import {commonStyles} from 'theme/commonStyles';
 
 /** A card with a divider between its `children`. */
-export function ListCard({children}: {children: ReactNode}): ReactElement {
+export function ListCard({
+  children,
+  style,
+}: {
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}): ReactElement {
   return (
-    <View style={commonStyles.card}>
+    <View style={[commonStyles.card, style]}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child, index) => (

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import Animated, {useReducedMotion} from 'react-native-reanimated';
 
 import {Icon, type IconName} from 'components/Icon';
 import {ListRow} from 'components/ListRow';
 import {colors} from 'theme/tokens';
 
-import {styles, THUMB_TRAVEL} from './styles';
+import {styles} from './styles';
 
 interface Props {
   title: string;
@@ -24,14 +24,10 @@ export function SwitchRow({
   isOn,
   onChange,
 }: Props): ReactElement {
-  const thumbStyle = useAnimatedStyle(
-    () => ({
-      transform: [
-        {translateX: withTiming(isOn ? THUMB_TRAVEL : 0, {duration: 120})},
-      ],
-    }),
-    [isOn],
-  );
+  const transition = {
+    transitionProperty: 'transform',
+    transitionDuration: useReducedMotion() ? 0 : 120,
+  } as const;
   return (
     <ListRow
       role="switch"
@@ -41,7 +37,9 @@ export function SwitchRow({
       leading={<Icon name={icon} color={colors.textSecondary} />}
       trailing={
         <View style={[styles.track, isOn && styles.trackOn]}>
-          <Animated.View style={[styles.thumb, thumbStyle]} />
+          <Animated.View
+            style={[styles.thumb, isOn && styles.thumbOn, transition]}
+          />
         </View>
       }
       onPress={() => onChange(!isOn)}

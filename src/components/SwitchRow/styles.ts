@@ -2,8 +2,6 @@ import {StyleSheet} from 'react-native';
 
 import {colors, radii} from 'theme/tokens';
 
-export const THUMB_TRAVEL = 20;
-
 export const styles = StyleSheet.create({
   track: {
     backgroundColor: colors.controlLine,
@@ -16,6 +14,8 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.text,
     borderRadius: radii.pill,
     height: 24,
+    transform: [{translateX: 0}],
     width: 24,
   },
+  thumbOn: {transform: [{translateX: 20}]},
 });

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 
+import {LaneOutline} from 'components/LaneOutline';
 import type {Lane} from 'domain/types';
 import {useScreenLayout} from 'hooks/useScreenLayout';
 import {spacing} from 'theme/tokens';
@@ -23,12 +24,14 @@ export function LaneGrid({lanes, onOpenLane}: Props): ReactElement {
     (_, rowIndex) =>
       lanes.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
+  const hasRoomForOutline = lanes.length === 1 && !screen.isLandscape;
+  const minHeight = hasRoomForOutline ? screen.height * 0.45 : undefined;
   return (
     <ScrollView
       alwaysBounceVertical={false}
       contentContainerStyle={[styles.grid, {gap}]}>
       {rows.map((rowLanes, rowIndex) => (
-        <View key={rowIndex} style={[styles.gridRow, {gap}]}>
+        <View key={rowIndex} style={[styles.gridRow, {gap, minHeight}]}>
           {rowLanes.map(lane => (
             <LaneCard
               key={lane.id}
@@ -39,6 +42,7 @@ export function LaneGrid({lanes, onOpenLane}: Props): ReactElement {
           ))}
         </View>
       ))}
+      {hasRoomForOutline && <LaneOutline lane={lanes[0]} />}
     </ScrollView>
   );
 }

@@ -2,8 +2,10 @@ import type {ScreenLayout} from 'hooks/useScreenLayout';
 import {breakpoints} from 'theme/tokens';
 
 /** The header, the console and typical safe-area insets. */
-const RESERVED_HEIGHT = 220;
+const RESERVED_HEIGHT = {portrait: 220, landscape: 170};
 const MIN_PANEL_HEIGHT = 200;
+
+type Screen = Pick<ScreenLayout, 'width' | 'height' | 'fontScale'>;
 
 export interface LaneGridLayout {
   columnCount: number;
@@ -13,12 +15,12 @@ export interface LaneGridLayout {
 
 function getColumnCount(
   laneCount: number,
-  {width, fontScale, isLandscape}: ScreenLayout,
+  {width, height, fontScale}: Screen,
 ): number {
   if (width / fontScale < breakpoints.medium) {
     return 1;
   }
-  if (isLandscape) {
+  if (width > height) {
     return Math.ceil(Math.sqrt(laneCount));
   }
   return laneCount > 3 ? 2 : 1;
@@ -26,11 +28,13 @@ function getColumnCount(
 
 export function getLaneGridLayout(
   laneCount: number,
-  screen: ScreenLayout,
+  screen: Screen,
 ): LaneGridLayout {
   const columnCount = getColumnCount(laneCount, screen);
+  const orientation = screen.width > screen.height ? 'landscape' : 'portrait';
   const cardHeight =
-    (screen.height - RESERVED_HEIGHT) / Math.ceil(laneCount / columnCount);
+    (screen.height - RESERVED_HEIGHT[orientation]) /
+    Math.ceil(laneCount / columnCount);
   return {
     columnCount,
     cardShape:

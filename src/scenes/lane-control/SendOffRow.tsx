@@ -13,6 +13,7 @@ import {
 } from 'domain/laneClock';
 import type {Lane} from 'domain/types';
 import {useLaneClock} from 'hooks/useClock';
+import {useScreenLayout} from 'hooks/useScreenLayout';
 import {formatSecondMark} from 'i18n/formats';
 import {translate, type TranslationKey} from 'i18n/translate';
 import {commonStyles} from 'theme/commonStyles';
@@ -46,11 +47,16 @@ function describeRollover(lane: Lane, clock: LaneClock): string {
 }
 
 function RolloverText({lane}: {lane: Lane}): ReactElement {
+  const {isTablet} = useScreenLayout();
   const clock = useLaneClock(lane, 'second');
   return (
     <Text
       variant="paragraph"
-      style={[commonStyles.shrink, commonStyles.centeredText]}>
+      style={[
+        commonStyles.shrink,
+        commonStyles.centeredText,
+        isTablet && styles.tabletRolloverText,
+      ]}>
       {describeRollover(lane, clock)}
     </Text>
   );
@@ -73,14 +79,14 @@ export function SendOffRow({
             layout="compact"
             label={translate(`laneControl.${mark}`)}
             onPress={() => viewModel.scheduleStart(mark)}
-            style={styles.pillButton}
+            style={styles.markButton}
           />
         ))
       ) : (
         <RolloverText lane={lane} />
       )}
       {getLanePhase(viewModel.clock) === 'untimed' && (
-        <View style={[commonStyles.field, styles.pillButton]}>
+        <View style={[commonStyles.field, styles.pauseButton]}>
           <IconButton
             icon="pause"
             color={colors.pause}

@@ -2,14 +2,13 @@ import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import {Header} from 'components/Header';
-import {PracticeOutline} from 'components/PracticeOutline';
+import {LaneOutline} from 'components/LaneOutline';
 import {selectLane} from 'data/selectors';
 import type {Lane} from 'domain/types';
 import {useScreenLayout} from 'hooks/useScreenLayout';
 import {useAppSelector} from 'hooks/useStore';
 import type {SceneProps} from 'scenes/routes';
 import {SceneFrame} from 'scenes/shared/SceneFrame';
-import {commonStyles} from 'theme/commonStyles';
 
 import {ClockPanel} from './ClockPanel';
 import {LaneConsole} from './LaneConsole';
@@ -19,7 +18,6 @@ import {useLaneControlViewModel} from './useLaneControlViewModel';
 
 function LaneControlView({lane}: {lane: Lane}): ReactElement {
   const viewModel = useLaneControlViewModel(lane);
-  const {clock} = viewModel;
   const {isLandscape, isTablet} = useScreenLayout();
   const laneConsole = <LaneConsole viewModel={viewModel} />;
   const upcomingCard = <UpcomingCard lane={lane} />;
@@ -48,17 +46,7 @@ function LaneControlView({lane}: {lane: Lane}): ReactElement {
               alwaysBounceVertical={false}
               contentContainerStyle={styles.mainContent}>
               {upcomingCard}
-              {isTablet && (
-                <View style={commonStyles.card}>
-                  <PracticeOutline
-                    blocks={lane.blocks}
-                    color={lane.color}
-                    currentSet={
-                      clock.status === 'complete' ? undefined : clock.step.set
-                    }
-                  />
-                </View>
-              )}
+              {isTablet && <LaneOutline lane={lane} style={styles.outline} />}
             </ScrollView>
             {laneConsole}
           </View>

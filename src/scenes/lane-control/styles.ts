@@ -6,6 +6,7 @@ export const styles = StyleSheet.create({
   columns: {flex: 1, flexDirection: 'row', gap: spacing.md},
   mainColumn: {flex: 1},
   mainContent: {flexGrow: 1, gap: 10},
+  outline: {flexGrow: 1},
   sideColumn: {gap: 10, maxWidth: 400, width: '43%'},
 
   panel: {
@@ -42,7 +43,7 @@ export const styles = StyleSheet.create({
     flexGrow: 1,
     marginHorizontal: spacing.sm,
     marginVertical: spacing.xs,
-    minHeight: 72,
+    minHeight: 60,
   },
   sendOffRow: {
     alignItems: 'center',
@@ -51,7 +52,14 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: sizes.touch + 2,
   },
-  pillButton: {borderRadius: radii.pill, flexShrink: 1},
+  markButton: {
+    borderRadius: radii.pill,
+    flex: 1,
+    maxWidth: 128,
+    paddingHorizontal: 0,
+  },
+  pauseButton: {borderRadius: radii.pill},
+  tabletRolloverText: {fontSize: 24},
   stats: {flexDirection: 'row', justifyContent: 'space-around'},
   stat: {alignItems: 'center'},
 

@@ -46,8 +46,9 @@ export function ColorField({
   control: PracticeFormControl;
 }): ReactElement {
   const {field} = useController({control, name: 'color'});
-  const cellWidth =
-    useScreenLayout().width < MIN_ONE_ROW_WIDTH ? '25%' : '12.5%';
+  const {width, isLandscape, isTablet} = useScreenLayout();
+  const needsTwoRows = width < MIN_ONE_ROW_WIDTH || (isLandscape && !isTablet);
+  const cellWidth = needsTwoRows ? '25%' : '12.5%';
   return (
     <View
       role="radiogroup"

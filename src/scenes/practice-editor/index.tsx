@@ -24,7 +24,7 @@ import {usePracticeEditorViewModel} from './usePracticeEditorViewModel';
 export function PracticeEditor(): ReactElement {
   const viewModel = usePracticeEditorViewModel();
   const {blocks, color, control} = viewModel;
-  const {isShort} = useScreenLayout();
+  const {isLandscape, isShort} = useScreenLayout();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [isAdjustOpen, setIsAdjustOpen] = useState(false);
 
@@ -52,6 +52,12 @@ export function PracticeEditor(): ReactElement {
       onPress: viewModel.openTypeWorkout,
     },
   ];
+  const identityFields = (
+    <>
+      <NameField control={control} defaultName={viewModel.defaultName} />
+      <ColorField control={control} />
+    </>
+  );
   const totals = (
     <View style={styles.totals}>
       <Text color={colors.textSecondary}>{describeRepCount(blocks)}</Text>
@@ -61,6 +67,7 @@ export function PracticeEditor(): ReactElement {
 
   return (
     <SceneFrame
+      sidePane={isLandscape && identityFields}
       header={
         <Header
           title={translate(
@@ -88,8 +95,7 @@ export function PracticeEditor(): ReactElement {
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
-        <NameField control={control} defaultName={viewModel.defaultName} />
-        <ColorField control={control} />
+        {!isLandscape && identityFields}
         <SortableList
           items={blocks}
           renderItem={renderBlock}

@@ -8,6 +8,7 @@ import type {Lane} from 'domain/types';
 import {useLaneClock} from 'hooks/useClock';
 import {describeLaneForSpeech} from 'i18n/describeLane';
 import {getClockColor} from 'theme/clockColor';
+import {shrinkForLength} from 'theme/textFit';
 import {colors, laneColors} from 'theme/tokens';
 
 import {TILE} from './boardLayout';
@@ -15,6 +16,9 @@ import {createTileStyles} from './styles';
 import {getTileContent} from './tileContent';
 
 const ONE_LINE = {allowFontScaling: false, numberOfLines: 1};
+
+const MIN_HEADER_SCALE = 0.62;
+const ONE_LINE_NOTE_LENGTH = 30;
 
 interface Props {
   lane: Lane;
@@ -25,7 +29,13 @@ interface Props {
 export function Tile({lane, scale, hasRoomForNote}: Props): ReactElement {
   const clock = useLaneClock(lane, 'second');
   const styles = useMemo(() => createTileStyles(scale), [scale]);
-  const {signal, status, activity, rep, note} = getTileContent(lane, clock);
+  const {
+    signal,
+    status,
+    activity,
+    rep = '',
+    note = '',
+  } = getTileContent(lane, clock);
   const isFilled = signal === 'sendOff';
   const frameColor =
     signal === 'warning' ? colors.text : laneColors[lane.color];
@@ -33,6 +43,13 @@ export function Tile({lane, scale, hasRoomForNote}: Props): ReactElement {
     ? colors.screen
     : getClockColor(lane.color, clock);
   const textStyle = {color: isFilled ? colors.screen : colors.text};
+  // By the name alone, so that a change of state does not resize it.
+  const headerScale = Math.max(
+    shrinkForLength(lane.name, scale, 10),
+    scale * MIN_HEADER_SCALE,
+  );
+  const setRowScale = shrinkForLength(activity + rep, scale, 22);
+  const noteFontSize = (note.length > ONE_LINE_NOTE_LENGTH ? 24 : 34) * scale;
   return (
     <View
       accessible
@@ -45,10 +62,12 @@ export function Tile({lane, scale, hasRoomForNote}: Props): ReactElement {
         isFilled && {backgroundColor: frameColor},
       ]}>
       <View style={[styles.header, {backgroundColor: frameColor}]}>
-        <Text {...ONE_LINE} style={styles.name}>
+        <Text {...ONE_LINE} style={[styles.name, {fontSize: 50 * headerScale}]}>
           {lane.name}
         </Text>
-        <Text {...ONE_LINE} style={styles.status}>
+        <Text
+          {...ONE_LINE}
+          style={[styles.status, {fontSize: 32 * headerScale}]}>
           {status}
         </Text>
       </View>
@@ -63,7 +82,7 @@ export function Tile({lane, scale, hasRoomForNote}: Props): ReactElement {
           <Text
             allowFontScaling={false}
             numberOfLines={2}
-            style={[styles.note, textStyle]}>
+            style={[styles.note, textStyle, {fontSize: noteFontSize}]}>
             {note}
           </Text>
         </View>
@@ -72,11 +91,13 @@ export function Tile({lane, scale, hasRoomForNote}: Props): ReactElement {
         <View style={styles.setRow}>
           <Text
             {...ONE_LINE}
-            adjustsFontSizeToFit
-            style={[styles.activity, textStyle]}>
+
+            style={[styles.activity, textStyle, {fontSize: 41 * setRowScale}]}>
             {activity}
           </Text>
-          <Text {...ONE_LINE} style={[styles.rep, textStyle]}>
+          <Text
+            {...ONE_LINE}
+            style={[styles.rep, textStyle, {fontSize: 55 * setRowScale}]}>
             {rep}
           </Text>
         </View>

@@ -39,8 +39,8 @@ export function createTileStyles(scale: number): TileStyles {
     },
     warningTile: {backgroundColor: colors.raised},
     header: {...row, height: TILE.header * scale, paddingHorizontal: padding},
-    name: {...text, flex: 1, fontSize: 52 * scale},
-    status: {...text, fontSize: 34 * scale},
+    name: {...text, flex: 1},
+    status: text,
     clock: {
       flex: 1,
       marginHorizontal: TILE.clockInset * scale,
@@ -54,7 +54,7 @@ export function createTileStyles(scale: number): TileStyles {
     note: {
       ...text,
       fontFamily: fonts.bold,
-      fontSize: 30 * scale,
+
       textAlign: 'center',
     },
     footer: {paddingBottom: padding, paddingHorizontal: padding},
@@ -63,8 +63,7 @@ export function createTileStyles(scale: number): TileStyles {
       ...text,
       flex: 1,
       fontFamily: fonts.extraBold,
-      fontSize: 41 * scale,
     },
-    rep: {...text, fontSize: 55 * scale},
+    rep: text,
   };
 }

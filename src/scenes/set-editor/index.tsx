@@ -7,6 +7,7 @@ import {FormFooter} from 'components/FormFooter';
 import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
 import {parseSignedInput} from 'domain/signedInput';
+import {useScreenLayout} from 'hooks/useScreenLayout';
 import {translate} from 'i18n/translate';
 import type {SceneProps} from 'scenes/routes';
 import {SceneFrame} from 'scenes/shared/SceneFrame';
@@ -26,6 +27,7 @@ import {useSetEditorViewModel} from './useSetEditorViewModel';
 
 export function SetEditor({route}: SceneProps<'SetEditor'>): ReactElement {
   const viewModel = useSetEditorViewModel(route.params);
+  const {isLandscape} = useScreenLayout();
   const {control, isNewSet} = viewModel;
   const {kind, ladderStepSec} = viewModel.form;
   const isLadderDown = (parseSignedInput(ladderStepSec, Infinity) ?? 0) < 0;
@@ -36,8 +38,15 @@ export function SetEditor({route}: SceneProps<'SetEditor'>): ReactElement {
       onPress={viewModel.deleteSet}
     />
   );
+  const overview = (
+    <>
+      <SetPreview set={viewModel.previewSet} color={route.params.color} />
+      <KindField control={control} />
+    </>
+  );
   return (
     <SceneFrame
+      sidePane={isLandscape && overview}
       header={
         <Header
           title={translate(
@@ -53,8 +62,7 @@ export function SetEditor({route}: SceneProps<'SetEditor'>): ReactElement {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
-        <SetPreview set={viewModel.previewSet} color={route.params.color} />
-        <KindField control={control} />
+        {!isLandscape && overview}
         {kind !== 'rest' && (
           <FieldPair>
             <RepsField control={control} />

@@ -5,7 +5,7 @@ import Joi from 'joi';
 import {formatClock, parseInterval} from 'domain/clockText';
 import {type Bounds, INTERVAL_SEC_BOUNDS} from 'domain/limits';
 import {parseBoundedInteger} from 'domain/numberText';
-import {collapseWhitespace, countCodePoints} from 'domain/text';
+import {countCodePoints, normalizeText} from 'domain/text';
 import {translate} from 'i18n/translate';
 
 /** `parse` returns null for invalid input. */
@@ -29,7 +29,7 @@ export function createIntegerRule(bounds: Bounds): Joi.AnySchema {
 export function createTextRule(maxLength: number): Joi.AnySchema {
   return createFieldRule(
     text => {
-      const cleanText = collapseWhitespace(text);
+      const cleanText = normalizeText(text);
       return countCodePoints(cleanText) <= maxLength ? cleanText : null;
     },
     translate('common.tooLong', {limit: maxLength}),

@@ -78,7 +78,9 @@ export function WorkoutForm({
           keyboardShouldPersistTaps="handled"
           style={commonStyles.fill}
           contentContainerStyle={styles.preview}>
-          {viewModel.text.trim() === '' && <EmptyPreview onOpenHelp={openHelp} />}
+          {viewModel.text.trim() === '' && (
+            <EmptyPreview onOpenHelp={openHelp} />
+          )}
           <DiagnosticList
             diagnostics={viewModel.diagnostics.filter(
               ({severity}) => severity !== 'info',

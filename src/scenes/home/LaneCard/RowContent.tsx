@@ -6,8 +6,10 @@ import {PhaseBadge} from 'components/PhaseBadge';
 import {Text} from 'components/Text';
 import {getLanePhase, type LaneClock} from 'domain/laneClock';
 import type {Lane} from 'domain/types';
+import {useScreenLayout} from 'hooks/useScreenLayout';
 import {describeNextSet, describePosition} from 'i18n/describeLane';
 import {commonStyles} from 'theme/commonStyles';
+import {shrinkForLength} from 'theme/textFit';
 import {colors} from 'theme/tokens';
 
 import {styles} from './styles';
@@ -27,6 +29,7 @@ function getSetLabel({lane, clock}: Props): string | undefined {
 }
 
 export function RowContent({lane, clock}: Props): ReactElement {
+  const isLargeText = useScreenLayout().fontScale > 1;
   return (
     <View style={styles.rowContent}>
       <View style={styles.rowTop}>
@@ -34,24 +37,25 @@ export function RowContent({lane, clock}: Props): ReactElement {
           <Text
             variant="heading"
             numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.75}
-            style={styles.rowName}>
+            style={[
+              styles.rowName,
+              {fontSize: shrinkForLength(lane.name, 19, 15)},
+            ]}>
             {lane.name}
           </Text>
           <PhaseBadge phase={getLanePhase(clock)} />
         </View>
         <LiveClockFace lane={lane} align="right" style={styles.rowClock} />
       </View>
-      <View style={commonStyles.row}>
-        <Text variant="caption" style={commonStyles.shrink}>
-          {describePosition(lane, clock)}
-        </Text>
+      <View style={[styles.rowDetails, !isLargeText && styles.oneLineDetails]}>
         <Text
           variant="caption"
-          color={colors.text}
-          numberOfLines={1}
-          style={styles.rowLabel}>
+          numberOfLines={isLargeText ? 2 : 1}
+          adjustsFontSizeToFit
+          style={commonStyles.shrink}>
+          {describePosition(lane, clock)}
+        </Text>
+        <Text variant="caption" color={colors.text}>
           {getSetLabel({lane, clock})}
         </Text>
       </View>

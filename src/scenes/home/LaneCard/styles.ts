@@ -19,15 +19,33 @@ export const styles = StyleSheet.create({
     gap: 2,
     justifyContent: 'center',
     maxWidth: '56%',
+    // The widest badge, so that a change of state does not resize the clock.
+    minWidth: 98,
   },
   rowName: {maxWidth: '100%'},
   rowClock: {flex: 1, marginVertical: 5},
-  rowLabel: {flex: 1, textAlign: 'right'},
+  rowDetails: {
+    columnGap: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  // A label with no room wraps out of sight, instead of showing a sliver.
+  oneLineDetails: {height: 18, overflow: 'hidden'},
 
   panelContent: {flex: 1, paddingHorizontal: 14, paddingVertical: 10},
   tabletPanelContent: {paddingHorizontal: 18, paddingVertical: spacing.lg},
-  panelClock: {flexGrow: 1, marginVertical: spacing.sm, minHeight: 56},
-  tabletPanelClock: {marginHorizontal: spacing.sm, marginVertical: 18},
+  panelClock: {
+    flexGrow: 1,
+    marginBottom: spacing.md,
+    marginTop: spacing.sm,
+    minHeight: 56,
+  },
+  tabletPanelClock: {
+    marginBottom: 22,
+    marginHorizontal: spacing.sm,
+    marginTop: 18,
+  },
   panelActivity: {marginTop: spacing.sm},
   tabletCaption: {fontSize: 15},
 });

@@ -9,6 +9,7 @@ import {ListRow} from 'components/ListRow';
 import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
 import {formatClock} from 'domain/clockText';
+import {useScreenLayout} from 'hooks/useScreenLayout';
 import {formatHourAndMinute, formatNames, formatSecondMark} from 'i18n/formats';
 import {translate} from 'i18n/translate';
 import {commonStyles} from 'theme/commonStyles';
@@ -19,7 +20,33 @@ import {useSendOffViewModel} from './useSendOffViewModel';
 export function SendOffSheet({onClose}: {onClose(): void}): ReactElement {
   const viewModel = useSendOffViewModel(onClose);
   const {waitingLanes, selectedLanes} = viewModel;
+  const {isLandscape} = useScreenLayout();
   const isStartDisabled = selectedLanes.length === 0;
+  const rows = [
+    ...viewModel.startOptions.map(({mark, startAtMs, startsInSec}) => (
+      <ListRow
+        key={mark}
+        title={translate(`home.${mark}`)}
+        subtitle={formatHourAndMinute(startAtMs) + formatSecondMark(startAtMs)}
+        trailing={
+          <Text variant="heading" color={colors.play}>
+            {translate('home.startsIn', {time: formatClock(startsInSec)})}
+          </Text>
+        }
+        disabled={isStartDisabled}
+        onPress={() => viewModel.startLanes(mark)}
+      />
+    )),
+    <ListRow
+      key="now"
+      subtitle={translate('home.nowHint')}
+      title={translate('home.now')}
+      trailing={<Icon name="play" color={colors.play} />}
+      disabled={isStartDisabled}
+      onPress={() => viewModel.startLanes('now')}
+    />,
+  ];
+  const columns = isLandscape ? [rows.slice(0, 2), rows.slice(2)] : [rows];
   return (
     <Sheet
       title={translate('home.sendOff')}
@@ -60,30 +87,13 @@ export function SendOffSheet({onClose}: {onClose(): void}): ReactElement {
           ))}
         </View>
       )}
-      <ListCard>
-        {viewModel.startOptions.map(({mark, startAtMs, startsInSec}) => (
-          <ListRow
-            key={mark}
-            title={translate(`home.${mark}`)}
-            subtitle={
-              formatHourAndMinute(startAtMs) + formatSecondMark(startAtMs)
-            }
-            trailing={
-              <Text variant="heading" color={colors.play}>
-                {translate('home.startsIn', {time: formatClock(startsInSec)})}
-              </Text>
-            }
-            disabled={isStartDisabled}
-            onPress={() => viewModel.startLanes(mark)}
-          />
+      <View style={commonStyles.wrappingRow}>
+        {columns.map((columnRows, index) => (
+          <ListCard key={index} style={commonStyles.fill}>
+            {columnRows}
+          </ListCard>
         ))}
-        <ListRow
-          title={translate('home.now')}
-          trailing={<Icon name="play" color={colors.play} />}
-          disabled={isStartDisabled}
-          onPress={() => viewModel.startLanes('now')}
-        />
-      </ListCard>
+      </View>
     </Sheet>
   );
 }

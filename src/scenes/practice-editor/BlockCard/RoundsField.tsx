@@ -11,8 +11,8 @@ import {sizes} from 'theme/tokens';
 
 import type {PracticeFormControl} from '../practiceForm';
 
-/** Room for "99 rounds" at the default text size. */
-const VALUE_WIDTH = 82;
+/** Room for a mistyped "100 rounds" at the default text size. */
+const VALUE_WIDTH = 88;
 
 interface Props {
   block: Block;

@@ -91,7 +91,7 @@ export const BlockCard = memo(function BlockCard({
             onMoveBy={offset => viewModel.moveBlock(blockIdx + offset)}
           />
           <View style={styles.title}>
-            <Text role="heading" variant="heading">
+            <Text role="heading" variant="heading" style={styles.titleText}>
               {title}
             </Text>
             <Text variant="caption">{describeCompactDuration([block])}</Text>

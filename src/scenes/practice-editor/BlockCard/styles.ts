@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
   },
   titleRow: {
     alignItems: 'center',
-    flexBasis: 112,
+    flexBasis: 108,
     flexDirection: 'row',
     flexGrow: 1,
   },
@@ -25,6 +25,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
   },
+  titleText: {fontSize: 17},
   row: {
     alignItems: 'center',
     backgroundColor: colors.card,

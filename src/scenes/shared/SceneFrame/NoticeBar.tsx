@@ -13,9 +13,6 @@ import {translate} from 'i18n/translate';
 
 import {styles} from './styles';
 
-const NOTICE_DURATION_MS = 4000;
-const UNDO_DURATION_MS = 8000;
-
 export function NoticeBar(): ReactElement | null {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
@@ -49,7 +46,7 @@ export function NoticeBar(): ReactElement | null {
       visible
       accessibilityLiveRegion="none"
       action={undoAction}
-      duration={change ? UNDO_DURATION_MS : NOTICE_DURATION_MS}
+      duration={Infinity}
       onDismiss={() => dispatch(noticeDismissed())}
       style={styles.snackbar}
       wrapperStyle={[

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {commonStyles} from 'theme/commonStyles';
@@ -15,6 +15,8 @@ interface Props {
   footer?: ReactNode;
   /** Uses the whole screen instead of a column of readable width. */
   isFullWidth?: boolean;
+  /** For landscape: a column beside `children`, which also takes the footer. */
+  sidePane?: ReactNode;
   children: ReactNode;
 }
 
@@ -22,6 +24,7 @@ export function SceneFrame({
   header,
   footer,
   isFullWidth = false,
+  sidePane,
   children,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
@@ -39,14 +42,30 @@ export function SceneFrame({
       keyboardVerticalOffset={keyboardOffset}
       style={commonStyles.screen}>
       <View style={[commonStyles.fill, padding]}>
-        <View style={[styles.column, !isFullWidth && styles.readableColumn]}>
+        <View
+          style={[
+            styles.column,
+            !isFullWidth && !sidePane && styles.readableColumn,
+          ]}>
           {header}
           <StorageWarning />
-          <View style={commonStyles.fill}>
-            {children}
-            <NoticeBar />
+          <View style={styles.panes}>
+            {sidePane && (
+              <View style={styles.sidePane}>
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.sideContent}>
+                  {sidePane}
+                </ScrollView>
+                {footer}
+              </View>
+            )}
+            <View style={commonStyles.fill}>
+              {children}
+              <NoticeBar />
+            </View>
           </View>
-          {footer}
+          {!sidePane && footer}
         </View>
       </View>
     </KeyboardAvoidingView>

@@ -9,6 +9,9 @@ export const styles = StyleSheet.create({
     maxWidth: sizes.readableWidth,
     width: '100%',
   },
+  panes: {flex: 1, flexDirection: 'row', gap: spacing.lg},
+  sidePane: {gap: 10, width: '44%'},
+  sideContent: {gap: 10},
   warning: {
     backgroundColor: colors.pauseTint,
     borderRadius: radii.md,
@@ -17,7 +20,7 @@ export const styles = StyleSheet.create({
   },
   // The frame already applies the safe area, which Paper would add again.
   snackbarWrapper: {paddingBottom: 0, paddingHorizontal: 0},
-  landscapeSnackbarWrapper: {width: '55%'},
+  landscapeSnackbarWrapper: {maxWidth: 400},
   snackbar: {
     borderColor: colors.dashedLine,
     borderRadius: radii.md,
