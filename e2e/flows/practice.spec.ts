@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
 
+import {buildBlock, buildLane} from '../../test/builders';
 import {type AppPage, test} from '../fixtures';
 
 const DRAG_SETTLE_MS = 500;
@@ -92,4 +93,28 @@ test('rotation keeps the draft', async ({app, page}) => {
   await expect(page.getByRole('textbox', {name: 'Block 1 rounds'})).toHaveValue(
     '120',
   );
+});
+
+test('scrolling reaches the end of a 50-block practice', async ({
+  app,
+  page,
+}) => {
+  await app.launch({
+    lanes: [
+      buildLane({
+        name: 'Sprint',
+        blocks: Array.from({length: 50}, () => buildBlock()),
+      }),
+    ],
+  });
+  await app.pressButton(/^Sprint,/);
+  await app.pressButton('Edit Practice');
+  await app.getText('Block 1').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(app.getButton('Add Block')).toBeInViewport({timeout: 200});
+  }).toPass();
+
+  await expect(app.getText('Block 50')).toBeInViewport();
 });

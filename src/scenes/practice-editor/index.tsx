@@ -19,12 +19,14 @@ import {AdjustIntervalsSheet} from './AdjustIntervalsSheet';
 import {BlockCard} from './BlockCard';
 import {ColorField, NameField} from './fields';
 import {styles} from './styles';
+import {useMountedBlocks} from './useMountedBlocks';
 import {usePracticeEditorViewModel} from './usePracticeEditorViewModel';
 
 export function PracticeEditor(): ReactElement {
   const viewModel = usePracticeEditorViewModel();
   const {blocks, color, control} = viewModel;
   const {isLandscape, isShort} = useScreenLayout();
+  const {mountedBlocks, handleScroll} = useMountedBlocks(blocks);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [isAdjustOpen, setIsAdjustOpen] = useState(false);
 
@@ -93,22 +95,26 @@ export function PracticeEditor(): ReactElement {
       }>
       <Animated.ScrollView
         ref={scrollRef}
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
         {!isLandscape && identityFields}
         <SortableList
-          items={blocks}
+          items={mountedBlocks}
           renderItem={renderBlock}
           onMove={viewModel.moveBlock}
           scrollRef={scrollRef}
           gap={10}
         />
-        <Button
-          variant="dashed"
-          icon="plus"
-          label={translate('editor.addBlock')}
-          onPress={viewModel.addBlock}
-        />
+        {mountedBlocks.length === blocks.length && (
+          <Button
+            variant="dashed"
+            icon="plus"
+            label={translate('editor.addBlock')}
+            onPress={viewModel.addBlock}
+          />
+        )}
         {isShort && totals}
       </Animated.ScrollView>
       {isAdjustOpen && (

@@ -2,25 +2,19 @@ import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Button} from 'components/Button';
-import {Icon} from 'components/Icon';
 import {MenuButton, type MenuItem} from 'components/MenuButton';
-import {SetSummary} from 'components/SetSummary';
-import {type ScrollRef, SortableList} from 'components/SortableList';
+import type {ScrollRef} from 'components/SortableList';
 import {DragHandle} from 'components/SortableList/DragHandle';
 import {Text} from 'components/Text';
-import {Touchable} from 'components/Touchable';
-import type {Block, LaneColor, SwimSet} from 'domain/types';
-import {
-  describeCompactDuration,
-  describeSet,
-  describeSetWithTiming,
-} from 'i18n/describePractice';
+import type {Block, LaneColor} from 'domain/types';
+import {describeCompactDuration} from 'i18n/describePractice';
 import {translate} from 'i18n/translate';
 import {commonStyles} from 'theme/commonStyles';
 import {colors} from 'theme/tokens';
 
 import type {PracticeFormControl} from '../practiceForm';
 import {RoundsField} from './RoundsField';
+import {SetList} from './SetList';
 import {styles} from './styles';
 import {useBlockViewModel} from './useBlockViewModel';
 
@@ -58,30 +52,6 @@ export const BlockCard = memo(function BlockCard({
     },
   ];
 
-  function renderSet({
-    item: set,
-    index,
-  }: {
-    item: SwimSet;
-    index: number;
-  }): ReactElement {
-    return (
-      <View style={[styles.row, commonStyles.divider]}>
-        <DragHandle
-          itemLabel={describeSet(set)}
-          onMoveBy={offset => viewModel.moveSet(set.id, index + offset)}
-        />
-        <Touchable
-          aria-label={describeSetWithTiming(set)}
-          onPress={() => viewModel.openSet(set.id)}
-          style={[commonStyles.row, styles.set]}>
-          <SetSummary set={set} color={color} />
-          <Icon name="chevron-right" size={20} color={colors.textSecondary} />
-        </Touchable>
-      </View>
-    );
-  }
-
   return (
     <View role="group" aria-label={title} style={commonStyles.card}>
       <View style={styles.header}>
@@ -104,10 +74,10 @@ export const BlockCard = memo(function BlockCard({
           onChangeRounds={viewModel.changeRounds}
         />
       </View>
-      <SortableList
-        items={block.sets}
-        renderItem={renderSet}
-        onMove={viewModel.moveSet}
+      <SetList
+        blockId={block.id}
+        sets={block.sets}
+        color={color}
         scrollRef={scrollRef}
       />
       <View style={[styles.row, commonStyles.divider]}>

@@ -9,7 +9,6 @@ import {
   insertBlock,
   insertSet,
   moveBlock,
-  moveSet,
 } from 'domain/blockEdits';
 import {createSwimSet} from 'domain/swimSet';
 import type {Block, LaneColor} from 'domain/types';
@@ -23,8 +22,6 @@ interface BlockViewModel {
   duplicateBlock(): void;
   deleteBlock(): void;
   addSet(): void;
-  openSet(setId: string): void;
-  moveSet(setId: string, toIndex: number): void;
 }
 
 export function useBlockViewModel(
@@ -37,10 +34,6 @@ export function useBlockViewModel(
     state => selectDraftBlocks(state).length === 1,
   );
   const blockId = block.id;
-
-  function openSet(setId: string): void {
-    navigation.navigate('SetEditor', {blockId, setId, color});
-  }
 
   return {
     isOnlyBlock,
@@ -59,11 +52,8 @@ export function useBlockViewModel(
     addSet() {
       const set = createSwimSet(createId());
       if (dispatch(checkDraftEdit(blocks => insertSet(blocks, blockId, set)))) {
-        openSet(set.id);
+        navigation.navigate('SetEditor', {blockId, setId: set.id, color});
       }
     },
-    openSet,
-    moveSet: (setId, toIndex) =>
-      dispatch(editDraft(blocks => moveSet(blocks, blockId, setId, toIndex))),
   };
 }
