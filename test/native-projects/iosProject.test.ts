@@ -141,6 +141,14 @@ describe('the phone app', () => {
     );
   });
 
+  test('has a bridging header, which exposes its Swift classes to the modules', () => {
+    const headerPath = getTarget('Deckhand').getDefaultBuildSetting(
+      'SWIFT_OBJC_BRIDGING_HEADER',
+    );
+
+    expect(hasProjectFile(`ios/${String(headerPath)}`)).toBe(true);
+  });
+
   test('excludes its storage from backup', () => {
     expect(infoPlist).toMatch(
       /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/,
