@@ -64,3 +64,16 @@ test.each([
 ])('the distance in "%s" is %s', (label, distance) => {
   expect(parseLabelDistance(label)).toBe(distance);
 });
+
+test('a ladder minimum moves with its interval', () => {
+  const blocks = [
+    buildBlock([{intervalSec: 90, ladderStepSec: -5, minIntervalSec: 80}]),
+  ];
+
+  const [block] = applyIntervalChanges(
+    blocks,
+    getIntervalChanges(blocks, 10, 'perRep'),
+  );
+
+  expect(block.sets[0]).toMatchObject({intervalSec: 100, minIntervalSec: 90});
+});

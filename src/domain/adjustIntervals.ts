@@ -1,4 +1,4 @@
-import {INTERVAL_SEC_BOUNDS, isWithin} from './limits';
+import {clamp, INTERVAL_SEC_BOUNDS, isWithin} from './limits';
 import {changeInterval} from './swimSet';
 import type {Block, SwimSet} from './types';
 
@@ -54,6 +54,19 @@ export function getIntervalChanges(
     .map(set => getIntervalChange(set, deltaSec, unit));
 }
 
+/** Moves a ladder's chosen minimum along with its interval, so that it keeps its shape. */
+function shiftLadder(set: SwimSet, intervalSec: number): SwimSet {
+  const shiftSec =
+    set.minIntervalSec > INTERVAL_SEC_BOUNDS.min
+      ? intervalSec - set.intervalSec
+      : 0;
+  const minIntervalSec = clamp(
+    set.minIntervalSec + shiftSec,
+    INTERVAL_SEC_BOUNDS,
+  );
+  return changeInterval({...set, minIntervalSec}, intervalSec);
+}
+
 export function applyIntervalChanges(
   blocks: Block[],
   changes: IntervalChange[],
@@ -64,7 +77,7 @@ export function applyIntervalChanges(
   return blocks.map(block => ({
     ...block,
     sets: block.sets.map(set =>
-      changeInterval(set, intervals.get(set) ?? set.intervalSec),
+      shiftLadder(set, intervals.get(set) ?? set.intervalSec),
     ),
   }));
 }

@@ -17,6 +17,11 @@ export function formatClock(seconds: number): string {
     : lightFormat(date, 'm:ss');
 }
 
+export const INTERVAL_BOUNDS_TEXT = {
+  min: formatClock(INTERVAL_SEC_BOUNDS.min),
+  max: formatClock(INTERVAL_SEC_BOUNDS.max),
+};
+
 /** Parses `text` as seconds, with no bounds. Returns null when it is malformed. */
 export function parseDuration(text: string): number | null {
   const normalizedText = text.normalize('NFKC').trim();

@@ -1,15 +1,9 @@
-import {
-  getLaneClock,
-  getLanePhase,
-  getNextSecondMs,
-  getStepStartMs,
-  type LaneClock,
-} from './laneClock';
-import {findStep} from './timeline';
-import type {CueType, Lane, Step} from './types';
+import {getLaneClock, getLanePhase, getNextSecondMs} from './laneClock';
+import {findNextRollover} from './rollover';
+import type {CueType, Lane} from './types';
 
 /** In order of priority among simultaneous cues. */
-export const CUE_KINDS = ['sendOff', 'complete', 'countdown'] as const;
+const CUE_KINDS = ['sendOff', 'complete', 'countdown'] as const;
 export type CueKind = (typeof CUE_KINDS)[number];
 
 export const COUNTDOWN_SEC = 5;
@@ -20,41 +14,6 @@ export const CUE_MERGE_WINDOW_MS = 100;
 export interface Cue {
   kind: CueKind;
   atMs: number;
-}
-
-/** A time at which a running lane enters a step, or completes, with no command. */
-export interface Rollover {
-  atMs: number;
-  /** The step that starts, or null at completion. */
-  step: Step | null;
-}
-
-/** The rollover that follows `clock`, or null when `lane` is waiting for a command. */
-export function getUpcomingRollover(
-  lane: Lane,
-  clock: LaneClock,
-): Rollover | null {
-  const phase = getLanePhase(clock);
-  if (clock.status !== 'running' || phase === 'untimed') {
-    return null;
-  }
-  const stepStartMs = getStepStartMs(lane, clock.step);
-  if (phase === 'scheduled') {
-    return {atMs: stepStartMs, step: clock.step};
-  }
-  return {
-    atMs: stepStartMs + clock.step.durationSec * 1000,
-    step: findStep(lane.blocks, clock.stepIndex + 1),
-  };
-}
-
-export function findNextRollover(lane: Lane, nowMs: number): Rollover | null {
-  return getUpcomingRollover(lane, getLaneClock(lane, nowMs));
-}
-
-/** True when swimmers leave the wall at the start of `step`. */
-export function isSendOff(step: Step | null): boolean {
-  return step !== null && step.set.kind !== 'rest';
 }
 
 /** False in a step so short that its countdown would start on its own send-off. */

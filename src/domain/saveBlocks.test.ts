@@ -47,11 +47,28 @@ describe('a running lane', () => {
     ).toMatchObject({
       currentStep: {rep: 6},
       landingClock: {stepIndex: 5},
-      canKeepStep: true,
+      keptStep: {rep: 6},
     });
   });
 
-  test('reports no jump when the rep stays the same', () => {
+  test('offers the next rep when the new interval of its own is already over', () => {
+    expect(
+      findStepJump(
+        startLane(MAIN),
+        buildBlocks({...MAIN, intervalSec: 75}),
+        620_000,
+      )?.keptStep?.rep,
+    ).toBe(7);
+  });
+
+  test('reports a jump of its clock within the same rep', () => {
+    expect(findStepJump(startLane(MAIN), slowerBlocks, 320_000)).toMatchObject({
+      currentStep: {rep: 3},
+      landingClock: {stepIndex: 3, displaySec: 20},
+    });
+  });
+
+  test('reports no jump when only later sets change', () => {
     expect(
       findStepJump(
         startLane(MAIN),
@@ -157,6 +174,15 @@ describe('a paused lane', () => {
       status: 'paused',
       stepIndex: 2,
     });
+  });
+
+  test('reports a save that would complete it', () => {
+    const lane = pauseLane(startLane(MAIN), REP_7_PLUS_20_SEC_MS);
+
+    expect(
+      findStepJump(lane, buildBlocks({...MAIN, reps: 6}), 600_000)?.landingClock
+        .status,
+    ).toBe('complete');
   });
 
   test('moves to the following set when its own is deleted', () => {

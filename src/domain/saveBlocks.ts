@@ -125,29 +125,43 @@ export interface StepJump {
   currentStep: Step;
   /** The clock after a save that keeps the anchor. */
   landingClock: LaneClock;
-  /** False when the edit removed `currentStep`. */
-  canKeepStep: boolean;
+  /**
+   * The step after a `keepStep` save: `currentStep`, or a later one when its new
+   * interval is already over. Null when that save has no step to offer.
+   */
+  keptStep: Step | null;
 }
 
-/** Describes how saving `blocks` would move the running `lane` to another step, or null. */
+/** Describes how saving `blocks` would move a running clock or complete a paused lane, or null. */
 export function findStepJump(
   lane: Lane,
   blocks: Block[],
   nowMs: number,
 ): StepJump | null {
+  const getClockAfterSave = (mode: SaveMode): LaneClock =>
+    getLaneClock(saveBlocks(lane, blocks, nowMs, mode), nowMs);
   const clock = getLaneClock(lane, nowMs);
-  if (clock.status !== 'running') {
+  if (clock.status === 'idle' || clock.status === 'complete') {
     return null;
   }
-  const landingClock = getLaneClock(saveBlocks(lane, blocks, nowMs), nowMs);
+  const landingClock = getClockAfterSave('keepAnchor');
   if (
-    landingClock.status !== 'complete' &&
-    isSameStep(clock.step, landingClock.step)
+    landingClock.status === 'paused' ||
+    (landingClock.status === 'running' &&
+      isSameStep(clock.step, landingClock.step) &&
+      landingClock.stepElapsedMs === clock.stepElapsedMs)
   ) {
     return null;
   }
   const matchingStep = findMatchingStep(lane.blocks, clock.step, blocks);
+  const keptClock = getClockAfterSave('keepStep');
   const canKeepStep =
-    matchingStep !== null && isSameStep(clock.step, matchingStep);
-  return {currentStep: clock.step, landingClock, canKeepStep};
+    matchingStep !== null &&
+    isSameStep(clock.step, matchingStep) &&
+    keptClock.status !== 'complete';
+  return {
+    currentStep: clock.step,
+    landingClock,
+    keptStep: canKeepStep ? keptClock.step : null,
+  };
 }

@@ -24,3 +24,7 @@ export function removeUnpairedSurrogates(text: string): string {
 export function normalizeText(text: string): string {
   return removeUnpairedSurrogates(text).trim().replace(/\s+/g, ' ');
 }
+
+export function splitLines(text: string): string[] {
+  return text.split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/);
+}

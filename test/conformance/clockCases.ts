@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import {formatClock} from 'domain/clockText';
-import {findNextRollover} from 'domain/cues';
 import {getLaneClock, getLanePhase, type StepClock} from 'domain/laneClock';
+import {findNextRollover} from 'domain/rollover';
 import {getLongestDisplaySec} from 'domain/swimSet';
 
 import {

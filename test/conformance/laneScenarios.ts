@@ -10,8 +10,8 @@ import {
   playLane,
   resetLane,
 } from 'domain/commands';
-import {findNextRollover} from 'domain/cues';
 import {getStepStartMs} from 'domain/laneClock';
+import {findNextRollover} from 'domain/rollover';
 import {
   getStartTimeMs,
   scheduleLaneStart,

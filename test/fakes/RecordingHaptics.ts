@@ -1,4 +1,4 @@
-import {findNextRollover, type Rollover} from 'domain/cues';
+import {findNextRollover, type Rollover} from 'domain/rollover';
 import type {Lane} from 'domain/types';
 
 /** The largest shift of Sync to :10, which can make a lane repeat a rollover. */
