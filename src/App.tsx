@@ -12,6 +12,7 @@ import {ConfirmationHost} from 'components/Dialog/ConfirmationHost';
 import {ErrorBoundary} from 'components/ErrorBoundary';
 import {Loading} from 'components/Loading';
 import {OverlayHost} from 'components/Overlay/OverlayHost';
+import {TapBlocker} from 'components/TapBlocker';
 import {startObservers} from 'data/observers/startObservers';
 import {type AppStore, createAppStore} from 'data/store';
 import {Navigator} from 'scenes/Navigator';
@@ -36,13 +37,15 @@ function RehydratedApp({
   );
   return (
     <ErrorBoundary renderFallback={retry => <Recovery onRetry={retry} />}>
-      <PaperProvider theme={paperTheme}>
-        <OverlayHost>
-          <ConfirmationHost>
-            <Navigator />
-          </ConfirmationHost>
-        </OverlayHost>
-      </PaperProvider>
+      <TapBlocker>
+        <PaperProvider theme={paperTheme}>
+          <OverlayHost>
+            <ConfirmationHost>
+              <Navigator />
+            </ConfirmationHost>
+          </OverlayHost>
+        </PaperProvider>
+      </TapBlocker>
     </ErrorBoundary>
   );
 }

@@ -74,6 +74,7 @@ export function WatchLaneControl({
         {Object.entries(COMMANDS).map(([label, command]) => (
           <button
             key={label}
+            className={label.toLowerCase()}
             disabled={command(lane, nowMs) === lane}
             onClick={() => onCommand(command)}>
             {label}

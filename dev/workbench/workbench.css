@@ -188,3 +188,11 @@ aside .watch-lane {
   color: #a3a5ad;
   font-size: 13px;
 }
+.watch-controls .play:enabled {
+  background: #2bdb55;
+  color: black;
+}
+.watch-controls .pause:enabled {
+  background: #ffbe2f;
+  color: black;
+}

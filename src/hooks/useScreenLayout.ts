@@ -4,7 +4,7 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {breakpoints} from 'theme/tokens';
 import {MAX_FONT_SCALE} from 'theme/typography';
 
-const SHORT_HEIGHT = 700;
+const SHORT_HEIGHT = 790;
 const NARROW_WIDTH = 360;
 
 export interface ScreenLayout {

@@ -6,6 +6,7 @@ import {
 import type {ReactElement} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 
+import {useBlockTaps} from 'components/TapBlocker';
 import {navigationTheme} from 'theme/libraryThemes';
 
 import {Home} from './home';
@@ -30,9 +31,10 @@ const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
 };
 
 export function Navigator(): ReactElement {
+  const blockTaps = useBlockTaps();
   const animation = useReducedMotion() ? 'fade' : 'default';
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer theme={navigationTheme} onStateChange={blockTaps}>
       <Stack.Navigator
         screenOptions={{
           animation,

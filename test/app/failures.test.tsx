@@ -16,13 +16,21 @@ test('storage with only a corrupt record starts at "No lanes yet"', async () => 
   expect(screen.getByText('No lanes yet')).toBeOnTheScreen();
 });
 
-test('a failed read starts at "No lanes yet" and says that nothing was erased', async () => {
+test('a failed read starts at "No lanes yet"', async () => {
+  const storage = createStorage({lanes: [buildLane()]});
+  jest.spyOn(storage, 'getAllKeys').mockRejectedValue(new Error('I/O error'));
+
+  await renderApp({storage});
+
+  expect(screen.getByText('No lanes yet')).toBeOnTheScreen();
+});
+
+test('a failed read says that nothing was erased', async () => {
   const storage = createStorage({lanes: [buildLane()]});
   jest.spyOn(storage, 'getItem').mockRejectedValue(new Error('I/O error'));
 
   await renderApp({storage});
 
-  expect(screen.getByText('No lanes yet')).toBeOnTheScreen();
   expect(screen.getByRole('alert')).toHaveTextContent(/Nothing was erased/);
 });
 

@@ -52,7 +52,7 @@ test('Android’s back button closes a sheet and not the screen under it', async
   expect(getButton('Add Block')).toBeOnTheScreen();
 });
 
-test('Android’s back button closes the scoreboard and lets the screen sleep', async () => {
+test('leaving the scoreboard by Android’s back button lets the screen sleep', async () => {
   const {keepAwake} = await renderApp({lanes: [buildLane()]});
   await pressButton('Scoreboard');
 

@@ -62,12 +62,19 @@ test('a 501st practice is refused', async () => {
   ).toBeOnTheScreen();
 });
 
-test('Load keeps the name of an existing lane and uses the saved name for a new one', async () => {
+test('Load keeps the name of an existing lane', async () => {
   await renderSavedPractices();
 
   await pressButton('Load Monday');
 
   expect(getLaneCard('Sprint')).toHaveTextContent(/50 kick/);
+});
+
+test('Load gives a new lane its saved name', async () => {
+  await renderSavedPractices();
+
+  await pressButton('Load Monday');
+
   expect(getLaneCard('Steady')).toHaveTextContent(/50 kick/);
 });
 
@@ -79,7 +86,7 @@ test('a practice can be previewed', async () => {
   expect(getButton('Steady, 8:40')).toBeOnTheScreen();
 });
 
-test.each([' MÓNDAY ', 'kick 50'])(
+test.each([' MÓNDAY ', 'kick 50', '8x50', '8 × 50'])(
   'searching for "%s" finds only Monday',
   async query => {
     await renderSavedPractices();

@@ -74,7 +74,7 @@ describe('on a display connected before launch', () => {
     expect(externalDisplay.view).toBeNull();
   });
 
-  test('unplugging tells the coach and disturbs no lane', async () => {
+  test('unplugging tells the coach', async () => {
     const {externalDisplay} = await renderWithScoreboardOnDisplay();
 
     act(() => externalDisplay.disconnect());
@@ -82,6 +82,13 @@ describe('on a display connected before launch', () => {
     expect(
       screen.getByText('Display unplugged. Your lanes keep running.'),
     ).toBeOnTheScreen();
+  });
+
+  test('unplugging disturbs no lane', async () => {
+    const {externalDisplay} = await renderWithScoreboardOnDisplay();
+
+    act(() => externalDisplay.disconnect());
+
     expect(getLaneCard('Sprint')).toHaveTextContent(/RUNNING0:47/);
   });
 

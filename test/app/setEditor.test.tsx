@@ -1,6 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
-import {buildLane} from '../builders';
+import {saveBlocks} from 'domain/saveBlocks';
+
+import {buildBlock, buildLane} from '../builders';
 import {createIntervalEdit} from '../fakes/FakeWatch';
 import {
   advanceSeconds,
@@ -136,4 +138,36 @@ test('a watch edit does not replace what the coach typed', async () => {
   await advanceSeconds(1);
 
   expect(getField('Interval')).toHaveDisplayValue('140');
+});
+
+test('raising the interval clears the error of the ladder minimum', async () => {
+  await renderSetEditor();
+  await fillField('Ladder step', '-5');
+  await fillField('Ladder stops at', '1:40');
+  await pressButton('Save');
+
+  await fillField('Interval', '2:00');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('stepping the ladder to zero keeps its direction', async () => {
+  await renderSetEditor();
+
+  await pressButton('Increase Ladder step', 'Decrease Ladder step');
+
+  expect(screen.getByRole('radio', {name: 'Up'})).toBeChecked();
+});
+
+test('a set is saved even when the watch has deleted its block', async () => {
+  const {watch} = await renderSetEditor();
+  await fillField('Reps', '8');
+  watch.runCommand('lane', (lane, nowMs) =>
+    saveBlocks(lane, [buildBlock()], nowMs),
+  );
+  await advanceSeconds(1);
+
+  await pressButton('Save');
+
+  expect(getSetNames()).toContain('8 × 100 free on 1:30');
 });

@@ -142,9 +142,9 @@ describe('the phone app', () => {
   });
 
   test('has a bridging header, which exposes its Swift classes to the modules', () => {
-    const headerPath = getTarget('Deckhand').getDefaultBuildSetting(
-      'SWIFT_OBJC_BRIDGING_HEADER',
-    );
+    const {buildSettings} =
+      getTarget('Deckhand').getDefaultConfiguration().props;
+    const headerPath = Reflect.get(buildSettings, 'SWIFT_OBJC_BRIDGING_HEADER');
 
     expect(hasProjectFile(`ios/${String(headerPath)}`)).toBe(true);
   });

@@ -8,7 +8,11 @@ export function PrimaryGradient(): ReactElement {
   const gradientId = useId();
   return (
     <View style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0.4" x2="1" y2="0.6">
             <Stop offset="0" stopColor={primaryGradient[0]} />
@@ -16,7 +20,7 @@ export function PrimaryGradient(): ReactElement {
             <Stop offset="1" stopColor={primaryGradient[2]} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

@@ -46,7 +46,7 @@ export const LABEL_COLORS: Record<keyof typeof variantStyles, string> = {
 };
 
 export const layoutStyles = StyleSheet.create({
-  regular: {minHeight: sizes.control, paddingHorizontal: spacing.sm},
+  regular: {minHeight: sizes.control, paddingHorizontal: 6},
   compact: {minHeight: sizes.touch, paddingHorizontal: spacing.lg},
   large: {minHeight: sizes.mainButton, paddingHorizontal: spacing.xs},
   main: {

@@ -1,10 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Dialog as PaperDialog} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Button, type ButtonProps} from 'components/Button';
 import {Overlay} from 'components/Overlay';
 import {Text} from 'components/Text';
+import {useMeasuredSize} from 'hooks/useMeasuredSize';
 import {useScreenLayout} from 'hooks/useScreenLayout';
 import {translate} from 'i18n/translate';
 import {spacing} from 'theme/tokens';
@@ -31,42 +33,42 @@ export function Dialog({
   onCancel,
   children,
 }: Props): ReactElement {
-  const width = Math.min(
-    useScreenLayout().width - 2 * spacing.md,
-    MAX_DIALOG_WIDTH,
-  );
+  const screen = useScreenLayout();
+  const width = Math.min(screen.width - 2 * spacing.md, MAX_DIALOG_WIDTH);
+  const [overlaySize, handleLayout] = useMeasuredSize();
+  const insets = useSafeAreaInsets();
+  const maxHeight =
+    (overlaySize.height || screen.height) - insets.top - insets.bottom;
   const isOneRow = actions.length === 1;
   return (
-    <Overlay>
-      {maxHeight => (
-        <PaperDialog visible onDismiss={onCancel} style={styles.dialog}>
-          <View style={[styles.body, {maxHeight, width}]}>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}>
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
-              {message !== undefined && (
-                <Text variant="paragraph">{message}</Text>
+    <Overlay onLayout={handleLayout}>
+      <PaperDialog visible onDismiss={onCancel} style={styles.dialog}>
+        <View style={[styles.body, {maxHeight, width}]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {message !== undefined && (
+              <Text variant="paragraph">{message}</Text>
+            )}
+            {children}
+            <View style={[styles.actions, isOneRow && styles.actionRow]}>
+              {[...actions, {label: cancelLabel, onPress: onCancel}].map(
+                (action, index) => (
+                  <Button
+                    key={action.label}
+                    {...action}
+                    variant={index === 0 ? 'primary' : 'neutral'}
+                    style={isOneRow && styles.rowButton}
+                  />
+                ),
               )}
-              {children}
-              <View style={[styles.actions, isOneRow && styles.actionRow]}>
-                {[...actions, {label: cancelLabel, onPress: onCancel}].map(
-                  (action, index) => (
-                    <Button
-                      key={action.label}
-                      {...action}
-                      variant={index === 0 ? 'primary' : 'neutral'}
-                      style={isOneRow && styles.rowButton}
-                    />
-                  ),
-                )}
-              </View>
-            </ScrollView>
-          </View>
-        </PaperDialog>
-      )}
+            </View>
+          </ScrollView>
+        </View>
+      </PaperDialog>
     </Overlay>
   );
 }

@@ -3,9 +3,13 @@ import {type AccessibilityProps, View} from 'react-native';
 
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
+import {useScreenLayout} from 'hooks/useScreenLayout';
 import {commonStyles} from 'theme/commonStyles';
 
 import {styles} from './styles';
+
+/** With less room than this for the text, `trailing` wraps below it. */
+const MIN_TEXT_WIDTH = 90;
 
 interface Props extends AccessibilityProps {
   title: string;
@@ -27,10 +31,11 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: Props): ReactElement {
+  const {fontScale} = useScreenLayout();
   const content = (
     <>
       {leading && <View style={styles.leading}>{leading}</View>}
-      <View style={commonStyles.fill}>
+      <View style={[commonStyles.fill, {minWidth: MIN_TEXT_WIDTH * fontScale}]}>
         <Text variant="strong" color={titleColor}>
           {title}
         </Text>

@@ -4,8 +4,10 @@ import {spacing} from 'theme/tokens';
 
 export const styles = StyleSheet.create({
   row: {
+    alignContent: 'center',
     alignItems: 'center',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.md,
     minHeight: 48,
     paddingHorizontal: 14,

@@ -4,30 +4,30 @@ import {
   useContext,
   useLayoutEffect,
 } from 'react';
-import {Keyboard, KeyboardAvoidingView, View} from 'react-native';
-import {Portal} from 'react-native-paper';
 import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+  Keyboard,
+  KeyboardAvoidingView,
+  View,
+  type ViewProps,
+} from 'react-native';
+import {Portal} from 'react-native-paper';
 
-import {useMeasuredSize} from 'hooks/useMeasuredSize';
+import {useBlockTaps} from 'components/TapBlocker';
 import {commonStyles} from 'theme/commonStyles';
-import {spacing} from 'theme/tokens';
 
 import {OverlayCountContext} from './OverlayHost';
 
-interface Props {
-  /** `maxHeight` is the space between the status bar and the keyboard. */
-  children(maxHeight: number): ReactNode;
-}
-
-/** Shows a Paper modal above every screen. */
-export function Overlay({children}: Props): ReactElement {
+/**
+ * Shows `children` above every screen, in the space that the keyboard leaves.
+ * The portal passes props on one render late, so the state of a text field
+ * must be inside `children`.
+ */
+export function Overlay({
+  onLayout,
+  children,
+}: Pick<ViewProps, 'onLayout'> & {children: ReactNode}): ReactElement {
+  const blockTaps = useBlockTaps();
   const setOverlayCount = useContext(OverlayCountContext);
-  const [size, handleLayout] = useMeasuredSize();
-  const frame = useSafeAreaFrame();
-  const insets = useSafeAreaInsets();
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
@@ -35,11 +35,16 @@ export function Overlay({children}: Props): ReactElement {
     return () => setOverlayCount(count => count - 1);
   }, [setOverlayCount]);
 
+  useLayoutEffect(() => {
+    blockTaps();
+    return blockTaps;
+  }, [blockTaps]);
+
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={commonStyles.fill}>
-        <View role="dialog" onLayout={handleLayout} style={commonStyles.fill}>
-          {children((size.height || frame.height) - insets.top - spacing.lg)}
+        <View role="dialog" onLayout={onLayout} style={commonStyles.fill}>
+          {children}
         </View>
       </KeyboardAvoidingView>
     </Portal>

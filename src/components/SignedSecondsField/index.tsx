@@ -13,6 +13,7 @@ import {
   type SignedInput,
 } from 'domain/signedInput';
 import {INTERVAL_INCREMENT_SEC} from 'domain/swimSet';
+import {useScreenLayout} from 'hooks/useScreenLayout';
 import {translate} from 'i18n/translate';
 
 interface Props extends Pick<
@@ -38,18 +39,24 @@ export function SignedSecondsField({
   onChange,
   ...fieldProps
 }: Props): ReactElement {
+  const {isNarrow} = useScreenLayout();
+
   function stepValue(direction: number): void {
     const seconds =
       (parseSignedInput(value, Infinity) ?? 0) +
       direction * INTERVAL_INCREMENT_SEC;
-    onChange(createSignedInput(clamp(seconds, {min: -maxSec, max: maxSec})));
+    onChange(
+      seconds === 0
+        ? {...value, digits: '0'}
+        : createSignedInput(clamp(seconds, {min: -maxSec, max: maxSec})),
+    );
   }
 
   return (
     <FieldPair>
       <StepperField
         {...fieldProps}
-        unit={translate('common.secondsUnit')}
+        unit={isNarrow ? undefined : translate('common.secondsUnit')}
         value={formatSignedInput(value)}
         onChangeText={text => onChange(readSignedText(text, value.sign))}
         onStep={stepValue}

@@ -35,7 +35,7 @@ export function SortableList<Item extends {id: string}>({
       itemEntering={null}
       itemExiting={null}
       itemsLayoutTransitionMode="reorder"
-      overDrag="vertical"
+      overDrag="none"
       onDragEnd={({key, toIndex}) => onMove(key, toIndex)}
     />
   );

@@ -49,7 +49,7 @@ export function StepperField({
             <Text
               aria-hidden
               variant="strong"
-              style={size === 'regular' && styles.unit}>
+              style={size === 'compact' ? styles.wordUnit : styles.unit}>
               {unit}
             </Text>
           )}

@@ -9,7 +9,8 @@ export const styles = StyleSheet.create({
     textAlign: 'center',
   },
   inputBeforeUnit: {paddingRight: spacing.xs, textAlign: 'right'},
-  unit: {flex: 0.7},
+  unit: {flex: 0.5},
+  wordUnit: {flex: 1.8},
 });
 
 export const sizeStyles = StyleSheet.create({

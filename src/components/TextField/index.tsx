@@ -17,11 +17,14 @@ import {
 import {Field} from 'components/Field';
 import {Text} from 'components/Text';
 import {countCodePoints} from 'domain/text';
+import {useScreenLayout} from 'hooks/useScreenLayout';
 import {commonStyles} from 'theme/commonStyles';
 import {colors} from 'theme/tokens';
 import {MAX_FONT_SCALE} from 'theme/typography';
 
 import {styles} from './styles';
+
+const COUNTER_WIDTH = 58;
 
 export interface TextFieldProps extends Omit<
   TextInputProps,
@@ -34,6 +37,7 @@ export interface TextFieldProps extends Omit<
   /** Shows a counter. Longer text is kept, for the form to reject. */
   lengthLimit?: number;
   leading?: ReactNode;
+  /** Must keep its width: on Android, a new layout repeats `selectTextOnFocus` mid-word. */
   trailing?: ReactNode;
   onBlur?(): void;
   inputRef?: Ref<ComponentRef<typeof TextInput>>;
@@ -55,6 +59,7 @@ export function TextField({
   inputStyle,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const {fontScale} = useScreenLayout();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field
@@ -90,7 +95,9 @@ export function TextField({
           style={[styles.input, inputStyle]}
         />
         {lengthLimit !== undefined && (
-          <Text variant="caption" style={styles.counter}>
+          <Text
+            variant="caption"
+            style={[styles.counter, {width: COUNTER_WIDTH * fontScale}]}>
             {`${countCodePoints(value)}/${lengthLimit}`}
           </Text>
         )}

@@ -19,5 +19,5 @@ export const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 0,
   },
-  counter: {paddingRight: spacing.md},
+  counter: {paddingRight: spacing.md, textAlign: 'right'},
 });

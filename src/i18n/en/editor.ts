@@ -40,11 +40,15 @@ export const editor = {
 
   jumpTitle: 'This change moves the lane',
   jumpToStep: '%{name} is on %{from}. With the new times it would be on %{to}.',
+  jumpToTime:
+    '%{name} is on %{from}. With the new times its clock would jump to %{time}.',
   jumpToEnd:
     '%{name} is on %{from}. With this change its practice would be complete.',
   jumpRep: 'rep %{rep} of %{set}',
   jumpRound: '%{step} in round %{round}',
   stayOnRep: 'Stay on rep %{rep}',
   stayOnSet: 'Stay on this set',
+  continueToRep: 'Go on to rep %{rep}',
+  continueToSet: 'Go on to the next set',
   saveAnyway: 'Save and Move',
 };

@@ -10,7 +10,7 @@ export const home = {
 
   sendOff: 'Send off',
   waiting: {
-    zero: 'No lane is waiting to start',
+    zero: 'No lane needs a send-off',
     one: '%{names} is waiting',
     other: '%{names} are waiting',
   },

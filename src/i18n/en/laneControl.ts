@@ -18,9 +18,9 @@ export const laneControl = {
   round: 'Round',
   rep: 'Rep',
   interval: 'Interval',
-  blocks: 'Blocks',
-  sets: 'Sets',
-  reps: 'Reps',
+  blocks: {one: 'Block', other: 'Blocks'},
+  sets: {one: 'Set', other: 'Sets'},
+  reps: {one: 'Rep', other: 'Reps'},
   time: 'Time',
 
   startsIn: 'Starts in %{time}, on the %{second}',

@@ -13,6 +13,7 @@ export const workout = {
   useColumn: 'Use the intervals of',
   column: 'Lane %{number}',
   load: {zero: 'Load', one: 'Load 1 Lane', other: 'Load %{count} Lanes'},
+  linesToCheck: {one: '1 line to check', other: '%{count} lines to check'},
   moreDiagnostics: '%{count} More',
 
   replaceTitle: {

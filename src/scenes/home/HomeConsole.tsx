@@ -17,6 +17,7 @@ export function HomeConsole({
 }): ReactElement {
   const {width, isNarrow} = useScreenLayout();
   const isWide = width >= breakpoints.medium;
+  const playLayout = isWide ? 'large' : 'regular';
   const buttonProps = {
     layout: isWide ? 'regular' : 'stacked',
     style: commonStyles.fill,
@@ -26,7 +27,7 @@ export function HomeConsole({
       <Button
         ignoresDoubleTap
         variant="play"
-        layout={isNarrow ? 'stacked' : 'large'}
+        layout={isNarrow ? 'stacked' : playLayout}
         icon="play"
         label={translate('home.playAll')}
         onPress={viewModel.playAll}

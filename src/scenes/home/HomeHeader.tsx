@@ -43,7 +43,7 @@ export function HomeHeader({
             <HeaderTitle title={translate('common.appName')} />
           )}
         </View>
-        {hasRoomForChip && displayChip}
+        {hasRoomForChip && <View style={styles.headerChip}>{displayChip}</View>}
         <Touchable
           aria-label={translate('home.sendOff')}
           onPress={viewModel.openSendOff}

@@ -10,7 +10,7 @@ export const styles = StyleSheet.create({
     flexShrink: 1,
     gap: spacing.sm,
     minWidth: sizes.touch,
-    paddingLeft: 6,
+    paddingLeft: spacing.xs,
   },
   pill: {
     alignItems: 'center',
@@ -20,13 +20,14 @@ export const styles = StyleSheet.create({
     minHeight: sizes.touch,
     paddingHorizontal: spacing.md,
   },
-  timePill: {marginLeft: spacing.xs, paddingRight: 6},
+  timePill: {paddingLeft: 10, paddingRight: spacing.xs},
   displayChip: {flexShrink: 1, paddingRight: spacing.xs},
+  headerChip: {flexShrink: 1, marginRight: spacing.sm},
   displayStatus: {
-    flexGrow: 1,
     flexShrink: 1,
     fontSize: 14,
     marginLeft: spacing.sm,
+    marginRight: 'auto',
   },
 
   grid: {flexGrow: 1},

@@ -63,7 +63,13 @@ export function ClockPanel({lane, viewModel}: Props): ReactElement {
           </View>
         )}
       </View>
-      <View>
+      <View
+        style={
+          hasNotes(lane.blocks) && [
+            styles.titleWithNote,
+            isShort && styles.shortTitleWithNote,
+          ]
+        }>
         <Text
           variant="title"
           numberOfLines={1}
@@ -77,14 +83,11 @@ export function ClockPanel({lane, viewModel}: Props): ReactElement {
             ? translate('lane.rest')
             : describeActivity(lane, clock)}
         </Text>
-        {hasNotes(lane.blocks) && (
+        {Boolean(set?.note) && (
           <Text
-            variant={isShort ? 'caption' : 'paragraph'}
+            variant="caption"
             numberOfLines={isShort ? 1 : 2}
-            style={[
-              commonStyles.centeredText,
-              isShort ? styles.shortNote : styles.note,
-            ]}>
+            style={[commonStyles.centeredText, !isShort && styles.note]}>
             {set?.note}
           </Text>
         )}

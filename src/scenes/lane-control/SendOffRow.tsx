@@ -5,12 +5,12 @@ import {Button} from 'components/Button';
 import {IconButton} from 'components/IconButton';
 import {Text} from 'components/Text';
 import {formatClock} from 'domain/clockText';
-import {getUpcomingRollover, isSendOff, type Rollover} from 'domain/cues';
 import {
   getLanePhase,
   getSecondsToRollover,
   type LaneClock,
 } from 'domain/laneClock';
+import {getUpcomingRollover, isSendOff, type Rollover} from 'domain/rollover';
 import type {Lane} from 'domain/types';
 import {useLaneClock} from 'hooks/useClock';
 import {useScreenLayout} from 'hooks/useScreenLayout';

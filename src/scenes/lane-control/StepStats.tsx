@@ -63,7 +63,7 @@ export function StepStats({
         <View
           key={labelKey}
           accessible
-          aria-label={`${translate(labelKey)} ${value}`}
+          aria-label={`${translate(labelKey, {count: value})} ${value}`}
           style={styles.stat}>
           <Text
             variant="title"
@@ -75,7 +75,7 @@ export function StepStats({
             {value}
           </Text>
           <Text variant="overline" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {translate(labelKey)}
+            {translate(labelKey, {count: value})}
           </Text>
         </View>
       ))}

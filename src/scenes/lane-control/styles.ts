@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
     borderRadius: radii.xl,
     borderWidth: 1,
     flexGrow: 1,
-    gap: spacing.md,
+    gap: 10,
     padding: spacing.lg,
   },
   shortPanel: {
@@ -37,8 +37,9 @@ export const styles = StyleSheet.create({
   },
   shortTitle: {fontSize: 18},
   tabletTitle: {fontSize: 36},
-  note: {minHeight: 44},
-  shortNote: {minHeight: 18},
+  titleWithNote: {justifyContent: 'center', minHeight: 73},
+  shortTitleWithNote: {minHeight: 43},
+  note: {fontSize: 15},
   clock: {
     flexGrow: 1,
     marginHorizontal: spacing.sm,

@@ -4,8 +4,10 @@ import {
 } from 'components/Dialog/ConfirmationHost';
 import {selectDraftBlocks, selectLane} from 'data/selectors';
 import {saveDraft} from 'data/thunks/draftThunks';
+import {formatClock} from 'domain/clockText';
 import type {LaneIdentity} from 'domain/laneList';
 import {findStepJump, type SaveMode, type StepJump} from 'domain/saveBlocks';
+import {isSameStep} from 'domain/stepMatch';
 import type {Step} from 'domain/types';
 import {useAppDispatch, useAppSelector} from 'hooks/useStore';
 import {describeSet} from 'i18n/describePractice';
@@ -22,20 +24,49 @@ function describeStep({set, rep, block, round}: Step): string {
     : step;
 }
 
+function describeLanding(
+  name: string,
+  {currentStep, landingClock}: StepJump,
+): string {
+  const from = describeStep(currentStep);
+  if (landingClock.status === 'complete') {
+    return translate('editor.jumpToEnd', {name, from});
+  }
+  return isSameStep(currentStep, landingClock.step)
+    ? translate('editor.jumpToTime', {
+        name,
+        from,
+        time: formatClock(landingClock.displaySec),
+      })
+    : translate('editor.jumpToStep', {
+        name,
+        from,
+        to: describeStep(landingClock.step),
+      });
+}
+
+function describeKeepAction(currentStep: Step, keptStep: Step): string {
+  const values = {rep: keptStep.rep + 1};
+  if (isSameStep(currentStep, keptStep)) {
+    return translate(
+      keptStep.set.kind === 'timed' ? 'editor.stayOnRep' : 'editor.stayOnSet',
+      values,
+    );
+  }
+  return translate(
+    keptStep.rep > 0 ? 'editor.continueToRep' : 'editor.continueToSet',
+    values,
+  );
+}
+
 function createJumpConfirmation(
   name: string,
   jump: StepJump,
   saveInMode: (mode: SaveMode) => void,
 ): Confirmation {
-  const {currentStep, landingClock, canKeepStep} = jump;
-  const from = describeStep(currentStep);
-  const stayAction = {
-    label: translate(
-      currentStep.set.kind === 'timed'
-        ? 'editor.stayOnRep'
-        : 'editor.stayOnSet',
-      {rep: currentStep.rep + 1},
-    ),
+  const {currentStep, keptStep} = jump;
+  const keepAction = keptStep && {
+    label: describeKeepAction(currentStep, keptStep),
     onPress: () => saveInMode('keepStep'),
   };
   const moveAction = {
@@ -44,15 +75,8 @@ function createJumpConfirmation(
   };
   return {
     title: translate('editor.jumpTitle'),
-    message:
-      landingClock.status === 'complete'
-        ? translate('editor.jumpToEnd', {name, from})
-        : translate('editor.jumpToStep', {
-            name,
-            from,
-            to: describeStep(landingClock.step),
-          }),
-    actions: canKeepStep ? [stayAction, moveAction] : [moveAction],
+    message: describeLanding(name, jump),
+    actions: keepAction ? [keepAction, moveAction] : [moveAction],
     cancelLabel: translate('common.keepEditing'),
   };
 }

@@ -24,7 +24,7 @@ const resolver = joiResolver(
   }),
 );
 
-/** Subscribes inside the dialog's portal, whose props arrive one render late. */
+/** Its own component, so that it subscribes inside the dialog's `Overlay`. */
 function NameField({
   control,
   onSubmit,

@@ -14,6 +14,7 @@ import {colors, laneColors} from 'theme/tokens';
 import {TILE} from './boardLayout';
 import {createTileStyles} from './styles';
 import {getTileContent} from './tileContent';
+import {useIsStepUnderway} from './useIsStepUnderway';
 
 const ONE_LINE = {allowFontScaling: false, numberOfLines: 1};
 
@@ -35,7 +36,7 @@ export function Tile({lane, scale, hasRoomForNote}: Props): ReactElement {
     activity,
     rep = '',
     note = '',
-  } = getTileContent(lane, clock);
+  } = getTileContent(lane, clock, useIsStepUnderway(clock));
   const isFilled = signal === 'sendOff';
   const frameColor =
     signal === 'warning' ? colors.text : laneColors[lane.color];
@@ -67,7 +68,10 @@ export function Tile({lane, scale, hasRoomForNote}: Props): ReactElement {
         </Text>
         <Text
           {...ONE_LINE}
-          style={[styles.status, {fontSize: 32 * headerScale}]}>
+          style={[
+            styles.status,
+            {fontSize: Math.max(32 * headerScale, 24 * scale)},
+          ]}>
           {status}
         </Text>
       </View>

@@ -17,7 +17,7 @@ const runningLane = playLane(
 );
 
 function getContentAt(lane: Lane, nowMs: number) {
-  return getTileContent(lane, getLaneClock(lane, nowMs));
+  return getTileContent(lane, getLaneClock(lane, nowMs), false);
 }
 
 test.each([

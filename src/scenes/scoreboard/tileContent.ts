@@ -1,9 +1,10 @@
-import {COUNTDOWN_SEC, getUpcomingRollover, isSendOff} from 'domain/cues';
+import {COUNTDOWN_SEC} from 'domain/cues';
 import {
   getLanePhase,
   getSecondsToRollover,
   type LaneClock,
 } from 'domain/laneClock';
+import {getUpcomingRollover, isSendOff} from 'domain/rollover';
 import type {Lane} from 'domain/types';
 import {
   describeActivity,
@@ -31,13 +32,18 @@ export function getBoardLanes(lanes: Lane[]): Lane[] {
   return activeLanes.length > 0 ? activeLanes : lanes;
 }
 
-function getSignal(lane: Lane, clock: LaneClock): Signal {
+function getSignal(
+  lane: Lane,
+  clock: LaneClock,
+  isStepUnderway: boolean,
+): Signal {
   if (clock.status !== 'running') {
     return 'none';
   }
   if (
     clock.startsInSec === null &&
     clock.stepElapsedMs < 1000 &&
+    !isStepUnderway &&
     isSendOff(clock.step)
   ) {
     return 'sendOff';
@@ -65,7 +71,11 @@ function describeState(clock: LaneClock, signal: Signal): string | null {
     : translate(`lane.${phase}`);
 }
 
-export function getTileContent(lane: Lane, clock: LaneClock): TileContent {
+export function getTileContent(
+  lane: Lane,
+  clock: LaneClock,
+  isStepUnderway: boolean,
+): TileContent {
   if (clock.status === 'complete') {
     return {
       signal: 'none',
@@ -75,7 +85,7 @@ export function getTileContent(lane: Lane, clock: LaneClock): TileContent {
   }
   const {step} = clock;
   const {set} = step;
-  const signal = getSignal(lane, clock);
+  const signal = getSignal(lane, clock, isStepUnderway);
   const isTimed = set.kind === 'timed';
   return {
     signal,

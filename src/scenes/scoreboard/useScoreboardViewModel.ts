@@ -11,13 +11,11 @@ export function useScoreboardViewModel(): {exitScoreboard(): void} {
     state => state.scoreboard.location === 'external',
   );
 
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () =>
-        dispatch(deviceScoreboardClosed()),
-      ),
-    [dispatch, navigation],
-  );
+  useEffect(() => {
+    return () => {
+      dispatch(deviceScoreboardClosed());
+    };
+  }, [dispatch]);
 
   useEffect(() => {
     if (hasMovedToDisplay) {

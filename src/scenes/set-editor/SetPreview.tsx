@@ -94,7 +94,7 @@ export function SetPreview({
   return (
     <View style={[commonStyles.card, styles.preview]}>
       <View style={commonStyles.row}>
-        <Text variant="heading" numberOfLines={1} style={commonStyles.fill}>
+        <Text variant="heading" style={commonStyles.fill}>
           {set ? describeSet(set) : translate('setEditor.preview')}
         </Text>
         {set && set.kind !== 'untimed' && (

@@ -80,7 +80,7 @@ export function IntervalField({
   name: 'intervalSec' | 'minIntervalSec';
   label: string;
 }): ReactElement {
-  const fieldProps = useTextFieldProps(control, name);
+  const fieldProps = useTextFieldProps(control, name, 'minIntervalSec');
   const {value, onChangeText, onBlur} = fieldProps;
 
   function stepInterval(direction: number): void {

@@ -4,9 +4,15 @@ import {v4 as createId} from 'uuid';
 
 import {selectDraftBlocks} from 'data/selectors';
 import {type BlocksEdit, editDraft} from 'data/thunks/draftThunks';
-import {countSets, deleteSet, insertSet, upsertSet} from 'domain/blockEdits';
+import {
+  countSets,
+  deleteSet,
+  insertBlock,
+  insertSet,
+  upsertSet,
+} from 'domain/blockEdits';
 import {createSwimSet} from 'domain/swimSet';
-import type {SwimSet} from 'domain/types';
+import type {Block, SwimSet} from 'domain/types';
 import {useAppDispatch, useAppSelector} from 'hooks/useStore';
 import {type RouteParams, useAppNavigation} from 'scenes/routes';
 import {useDiscardGuard} from 'scenes/shared/useDiscardGuard';
@@ -59,6 +65,13 @@ export function useSetEditorViewModel({
     Object.keys(formState.dirtyFields).length > 0,
   );
 
+  /** Restores the block when the watch has deleted it. */
+  function writeSet(draft: Block[], editedSet: SwimSet): Block[] {
+    return draft.some(({id}) => id === blockId)
+      ? upsertSet(draft, blockId, editedSet)
+      : insertBlock(draft, {id: blockId, rounds: 1, sets: [editedSet]});
+  }
+
   function applyAndClose(edit: BlocksEdit): void {
     if (dispatch(editDraft(edit))) {
       releaseDiscardGuard();
@@ -73,15 +86,13 @@ export function useSetEditorViewModel({
     isNewSet: !initialSet,
     isOnlySet: countSets(blocks) === 1,
     saveSet: handleSubmit(() =>
-      applyAndClose(draft =>
-        upsertSet(draft, blockId, applySetForm(set, getValues())),
-      ),
+      applyAndClose(draft => writeSet(draft, applySetForm(set, getValues()))),
     ),
     duplicateSet: handleSubmit(() => {
       const editedSet = applySetForm(set, getValues());
       applyAndClose(draft =>
         insertSet(
-          upsertSet(draft, blockId, editedSet),
+          writeSet(draft, editedSet),
           blockId,
           {...editedSet, id: createId()},
           setId,

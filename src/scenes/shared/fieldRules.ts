@@ -2,8 +2,8 @@
 // to its value, and carries the message to show under the field.
 import Joi from 'joi';
 
-import {formatClock, parseInterval} from 'domain/clockText';
-import {type Bounds, INTERVAL_SEC_BOUNDS} from 'domain/limits';
+import {INTERVAL_BOUNDS_TEXT, parseInterval} from 'domain/clockText';
+import type {Bounds} from 'domain/limits';
 import {parseBoundedInteger} from 'domain/numberText';
 import {countCodePoints, normalizeText} from 'domain/text';
 import {translate} from 'i18n/translate';
@@ -38,8 +38,5 @@ export function createTextRule(maxLength: number): Joi.AnySchema {
 
 export const intervalRule = createFieldRule(
   parseInterval,
-  translate('setEditor.intervalError', {
-    min: formatClock(INTERVAL_SEC_BOUNDS.min),
-    max: formatClock(INTERVAL_SEC_BOUNDS.max),
-  }),
+  translate('setEditor.intervalError', INTERVAL_BOUNDS_TEXT),
 );

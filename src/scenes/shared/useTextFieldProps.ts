@@ -15,12 +15,20 @@ export type BoundFieldProps = Pick<
   onBlur(): void;
 };
 
-/** The props that bind a `TextField` or `StepperField` to the form field `name`. */
+/**
+ * The props that bind a `TextField` or `StepperField` to the form field `name`.
+ * A change also validates the field `dependentName`.
+ */
 export function useTextFieldProps<Values extends FieldValues>(
   control: Control<Values>,
   name: FieldPath<Values>,
+  dependentName?: FieldPath<Values>,
 ): BoundFieldProps {
-  const {field, fieldState} = useController({control, name});
+  const {field, fieldState} = useController({
+    control,
+    name,
+    rules: {deps: dependentName},
+  });
   const {value, onChange, onBlur, ref: inputRef} = field;
   return {
     value,

@@ -1,5 +1,5 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 
 import {FormFooter} from 'components/FormFooter';
 import {Header} from 'components/Header';
@@ -12,11 +12,11 @@ import {SceneFrame} from 'scenes/shared/SceneFrame';
 import {commonStyles} from 'theme/commonStyles';
 import {breakpoints} from 'theme/tokens';
 
-import {DiagnosticList} from './DiagnosticList';
 import {EmptyPreview} from './EmptyPreview';
 import {ExampleList} from './ExampleList';
 import {styles} from './styles';
 import type {WorkoutViewModel} from './useWorkoutViewModel';
+import {WorkoutPreview} from './WorkoutPreview';
 
 interface Props {
   viewModel: WorkoutViewModel;
@@ -73,26 +73,11 @@ export function WorkoutForm({
           style={isSideBySide ? commonStyles.fill : styles.stackedField}
           inputStyle={styles.input}
         />
-        <ScrollView
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          style={commonStyles.fill}
-          contentContainerStyle={styles.preview}>
-          {viewModel.text.trim() === '' && (
-            <EmptyPreview onOpenHelp={openHelp} />
-          )}
-          <DiagnosticList
-            diagnostics={viewModel.diagnostics.filter(
-              ({severity}) => severity !== 'info',
-            )}
-          />
-          {children}
-          <DiagnosticList
-            diagnostics={viewModel.diagnostics.filter(
-              ({severity}) => severity === 'info',
-            )}
-          />
-        </ScrollView>
+        {viewModel.text.trim() === '' ? (
+          <EmptyPreview onOpenHelp={openHelp} />
+        ) : (
+          <WorkoutPreview viewModel={viewModel}>{children}</WorkoutPreview>
+        )}
       </View>
       {isHelpOpen && (
         <Sheet

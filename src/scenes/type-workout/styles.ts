@@ -1,11 +1,11 @@
 import {StyleSheet} from 'react-native';
 
-import {spacing} from 'theme/tokens';
+import {colors, spacing} from 'theme/tokens';
 
 export const styles = StyleSheet.create({
   panes: {flex: 1, gap: 10},
   sideBySidePanes: {flexDirection: 'row'},
-  stackedField: {flex: 0.75, minHeight: 140},
+  stackedField: {flex: 0.7, minHeight: 140},
   input: {
     alignSelf: 'stretch',
     fontSize: 17,
@@ -13,10 +13,11 @@ export const styles = StyleSheet.create({
     paddingTop: spacing.md,
     textAlignVertical: 'top',
   },
-  preview: {flexGrow: 1, gap: 10},
+  preview: {gap: 10},
+  problemBanner: {backgroundColor: colors.pauseTint},
   emptyPreview: {
     alignItems: 'center',
-    flexGrow: 1,
+    flex: 1,
     gap: spacing.md,
     justifyContent: 'center',
     padding: spacing.lg,
@@ -29,5 +30,5 @@ export const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
-  diagnosticText: {flex: 1, fontSize: 14},
+  diagnosticText: {fontSize: 14},
 });

@@ -14,6 +14,7 @@ import {
   describePosition,
 } from 'i18n/describeLane';
 import {commonStyles} from 'theme/commonStyles';
+import {shrinkForLength} from 'theme/textFit';
 
 import {styles} from './styles';
 
@@ -29,9 +30,12 @@ export function PanelContent({
     <View style={[styles.panelContent, isTablet && styles.tabletPanelContent]}>
       <View style={commonStyles.row}>
         <Text
-          variant={isTablet ? 'title' : 'heading'}
+          variant="heading"
           numberOfLines={1}
-          style={commonStyles.fill}>
+          style={[
+            commonStyles.fill,
+            {fontSize: shrinkForLength(lane.name, isTablet ? 23 : 19, 15)},
+          ]}>
           {lane.name}
         </Text>
         <PhaseBadge phase={getLanePhase(clock)} />

@@ -4,13 +4,13 @@ import {FormFooter} from 'components/FormFooter';
 import {Icon} from 'components/Icon';
 import {ListCard} from 'components/ListCard';
 import {ListRow} from 'components/ListRow';
+import {Overlay} from 'components/Overlay';
 import {SegmentedControl} from 'components/SegmentedControl';
-import {Sheet} from 'components/Sheet';
+import {SheetPanel} from 'components/Sheet/SheetPanel';
 import {SignedSecondsField} from 'components/SignedSecondsField';
 import {Text} from 'components/Text';
 import {ADJUSTMENT_UNITS, type IntervalChange} from 'domain/adjustIntervals';
-import {formatClock} from 'domain/clockText';
-import {INTERVAL_SEC_BOUNDS} from 'domain/limits';
+import {formatClock, INTERVAL_BOUNDS_TEXT} from 'domain/clockText';
 import type {LaneColor} from 'domain/types';
 import {describeSet} from 'i18n/describePractice';
 import {translate} from 'i18n/translate';
@@ -43,15 +43,11 @@ function ChangeRow({
     );
   }
   if (isOutOfBounds) {
-    const bounds = {
-      min: formatClock(INTERVAL_SEC_BOUNDS.min),
-      max: formatClock(INTERVAL_SEC_BOUNDS.max),
-    };
     return (
       <ListRow
         title={title}
         titleColor={colors.danger}
-        subtitle={translate('editor.adjustOutOfRange', bounds)}
+        subtitle={translate('editor.adjustOutOfRange', INTERVAL_BOUNDS_TEXT)}
         trailing={<Icon name="alert-circle" color={colors.danger} />}
       />
     );
@@ -72,16 +68,15 @@ function ChangeRow({
   );
 }
 
-export function AdjustIntervalsSheet({
-  color,
-  onClose,
-}: {
+interface Props {
   color: LaneColor;
   onClose(): void;
-}): ReactElement {
+}
+
+function AdjustIntervalsPanel({color, onClose}: Props): ReactElement {
   const viewModel = useAdjustIntervalsViewModel(onClose);
   return (
-    <Sheet
+    <SheetPanel
       title={translate('editor.adjustIntervals')}
       subtitle={translate('editor.adjustMessage', {
         count: viewModel.changes.length,
@@ -122,6 +117,14 @@ export function AdjustIntervalsSheet({
           ))}
         </ListCard>
       )}
-    </Sheet>
+    </SheetPanel>
+  );
+}
+
+export function AdjustIntervalsSheet(props: Props): ReactElement {
+  return (
+    <Overlay>
+      <AdjustIntervalsPanel {...props} />
+    </Overlay>
   );
 }

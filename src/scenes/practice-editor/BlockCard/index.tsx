@@ -7,6 +7,7 @@ import type {ScrollRef} from 'components/SortableList';
 import {DragHandle} from 'components/SortableList/DragHandle';
 import {Text} from 'components/Text';
 import type {Block, LaneColor} from 'domain/types';
+import {useScreenLayout} from 'hooks/useScreenLayout';
 import {describeCompactDuration} from 'i18n/describePractice';
 import {translate} from 'i18n/translate';
 import {commonStyles} from 'theme/commonStyles';
@@ -17,6 +18,8 @@ import {RoundsField} from './RoundsField';
 import {SetList} from './SetList';
 import {styles} from './styles';
 import {useBlockViewModel} from './useBlockViewModel';
+
+const MIN_TITLE_WIDTH = 108;
 
 interface Props {
   block: Block;
@@ -34,6 +37,7 @@ export const BlockCard = memo(function BlockCard({
   scrollRef,
 }: Props): ReactElement {
   const viewModel = useBlockViewModel(block, color);
+  const {fontScale} = useScreenLayout();
   const title = translate('lane.block', {number: blockIdx + 1});
   const menuItems: MenuItem[] = [
     {
@@ -55,7 +59,8 @@ export const BlockCard = memo(function BlockCard({
   return (
     <View role="group" aria-label={title} style={commonStyles.card}>
       <View style={styles.header}>
-        <View style={styles.titleRow}>
+        <View
+          style={[styles.titleRow, {flexBasis: MIN_TITLE_WIDTH * fontScale}]}>
           <DragHandle
             itemLabel={title}
             onMoveBy={offset => viewModel.moveBlock(blockIdx + offset)}

@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
   },
   titleRow: {
     alignItems: 'center',
-    flexBasis: 108,
+
     flexDirection: 'row',
     flexGrow: 1,
   },

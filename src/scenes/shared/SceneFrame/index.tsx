@@ -2,6 +2,8 @@ import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useIsKeyboardVisible} from 'hooks/useIsKeyboardVisible';
+import {useScreenLayout} from 'hooks/useScreenLayout';
 import {commonStyles} from 'theme/commonStyles';
 import {spacing} from 'theme/tokens';
 
@@ -28,6 +30,9 @@ export function SceneFrame({
   children,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const {isLandscape, isShort} = useScreenLayout();
+  // A phone's landscape keyboard leaves room only for a field and the footer.
+  const isHeaderHidden = useIsKeyboardVisible() && isLandscape && isShort;
   const padding = {
     paddingTop: Math.max(insets.top, spacing.xs) + spacing.xs,
     paddingBottom: Math.max(insets.bottom, spacing.md),
@@ -47,7 +52,7 @@ export function SceneFrame({
             styles.column,
             !isFullWidth && !sidePane && styles.readableColumn,
           ]}>
-          {header}
+          {!isHeaderHidden && header}
           <StorageWarning />
           <View style={styles.panes}>
             {sidePane && (
