@@ -8,11 +8,14 @@ const SEVERITY_BY_CODE = {
   untimedSet: 'info',
   restWithoutInterval: 'info',
   readAsTitle: 'info',
+  splitIntoSets: 'info',
   noteTruncated: 'info',
 
   ambiguousTime: 'warning',
   ambiguousReps: 'warning',
   missingReps: 'warning',
+  mayNotBeDuration: 'warning',
+  mayHaveParts: 'warning',
   bareMinutes: 'warning',
   timeRange: 'warning',
   severalTimes: 'warning',
@@ -26,6 +29,7 @@ const SEVERITY_BY_CODE = {
   roundsAppliedAbove: 'warning',
   conflictingRounds: 'warning',
   unopenedBracket: 'warning',
+  groupNameIgnored: 'warning',
   laneSectionEnded: 'warning',
   emptyLane: 'warning',
 

@@ -11,7 +11,7 @@ const FUZZ_OPTIONS = {seed: 1, numRuns: 500};
 const FRAGMENTS = `0 1 2 4 12 25 50 99 100 120 3,200 1.5 99999999999999999999999
   :03 :45 1:30 1.40 1:75 60:00 x x * @ on at / / - + , : ( ) { } # = % ' " rest r
   min sec rounds times repeat lane a b all total main set free im pace may am
-  then 🏊 \ud83d ½`.split(/\s+/);
+  then as off l gold minus thirty five 🏊 \ud83d ½`.split(/\s+/);
 const SET_LINES = [
   '4x50 on :50',
   '8/6/5 x 100 @ 1:20/1:40',
@@ -23,6 +23,8 @@ const SET_LINES = [
   'Lane 2: 200 on 3:00',
   'Lane 7: 200 on 3:00',
   'All: 100 on 2:00',
+  '4 @ :50',
+  '5-8 on :45',
   'relays',
 ];
 const STRUCTURE_LINES = [
@@ -41,6 +43,8 @@ const STRUCTURE_LINES = [
   'Lane 9:',
   'Lane 1: 2 rounds',
   'Lane 8: 2 rounds',
+  '8x50 as:',
+  'Gold (lanes 1-2)',
 ];
 
 function joinParts(...parts: fc.Arbitrary<string>[]): fc.Arbitrary<string> {
@@ -60,6 +64,7 @@ const anyLines = fc.array(
     fc.string({unit: 'binary'}),
     fragments,
     wellFormedLine,
+    joinParts(fc.constant('on '), fragments),
     joinParts(wellFormedLine, fragments),
     joinParts(fragments, wellFormedLine),
   ),
@@ -94,7 +99,7 @@ test('every non-blank line of any text is a set, structure or a finding', () => 
   );
 });
 
-test('in any structure, every other line reaches a practice or has an error', () => {
+test('in any structure, every other line reaches a practice or is reported as left out', () => {
   fc.assert(
     fc.property(
       fc.array(wellFormedLine, {maxLength: 40, size: 'max'}),
@@ -106,9 +111,14 @@ test('in any structure, every other line reaches a practice or has an error', ()
         const {practices, diagnostics} = parseLines(...taggedLines);
 
         const foundTags = [
-          ...practices.flat().flatMap(({sets}) => sets.map(({note}) => note)),
+          ...practices
+            .flat()
+            .flatMap(({sets}) => sets.map(({label, note}) => note ?? label)),
           ...diagnostics
-            .filter(({severity}) => severity === 'error')
+            .filter(
+              ({code, severity}) =>
+                severity === 'error' || code === 'splitIntoSets',
+            )
             .map(({lineNumber}) => `tag#${lineNumber}`),
         ];
         const tags = taggedLines.join('\n').match(/tag#\d+/g) ?? [];

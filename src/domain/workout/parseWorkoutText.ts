@@ -13,8 +13,11 @@ import {normalizeLines} from './normalizeLines';
 import {applyLaneSections} from './structure/applyLaneSections';
 import {buildBlocks} from './structure/buildBlocks';
 import {buildOutline} from './structure/buildOutline';
+import {flagNamedGroups} from './structure/flagNamedGroups';
+import {joinIntervalLines} from './structure/joinIntervalLines';
 import {omitRestatements} from './structure/omitRestatements';
 import {resolveRounds} from './structure/resolveRounds';
+import {resolveSetParts} from './structure/resolveSetParts';
 import {splitLanes} from './structure/splitLanes';
 
 export interface ParsedWorkout {
@@ -23,6 +26,16 @@ export interface ParsedWorkout {
   /** In line order. A line has each code at most once. */
   diagnostics: Diagnostic[];
 }
+
+/** The stages that read a line together with the lines around it, in order. */
+const LINE_STAGES = [
+  joinIntervalLines,
+  resolveSetParts,
+  omitRestatements,
+  flagNamedGroups,
+  applyLaneSections,
+  resolveRounds,
+];
 
 function isTooLong(text: string): boolean {
   // A code point is at most two UTF-16 units, so the rest need not be counted.
@@ -64,9 +77,9 @@ export function parseWorkoutText(
     return {practices: [], diagnostics};
   }
 
-  const classifiedLines = normalizeLines(text).map(classifyLine);
-  const lines = resolveRounds(
-    applyLaneSections(omitRestatements(classifiedLines)),
+  const lines = LINE_STAGES.reduce(
+    (stageInput, runStage) => runStage(stageInput),
+    normalizeLines(text).map(classifyLine),
   );
   const laneOutlines = splitLanes(buildOutline(lines, report), report);
   const practices = omitEmptyLanes(

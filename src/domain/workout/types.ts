@@ -58,8 +58,8 @@ export type Statement =
 export interface ClassifiedLine extends Omit<SourceLine, 'text'> {
   tokens: Token[];
   lanes: LaneSelection;
-  /** True when the line names its lanes, as `Lane 2:` and `All:` do. */
-  hasLanePrefix: boolean;
+  /** True when the line names its lanes, as `Lane 2:`, `All:` and `(lanes 1-2)` do. */
+  hasLaneName: boolean;
   /** Never empty. */
   statements: Statement[];
 }

@@ -5,6 +5,7 @@ export const workoutDiagnostics = {
   restWithoutInterval:
     'Line %{lineNumber} has a rest but no interval, so it ends on your call.',
   readAsTitle: 'Line %{lineNumber} is read as a title, not a set.',
+  splitIntoSets: 'Line %{lineNumber} is swum as the sets below it.',
   noteTruncated:
     'Line %{lineNumber} has a long note. The first %{max} characters are kept.',
 
@@ -14,6 +15,10 @@ export const workoutDiagnostics = {
     'Line %{lineNumber} is read with a rep count of %{value}. Check the reps.',
   missingReps:
     'Line %{lineNumber} has no reps or distance, so it is one swim on %{value}.',
+  mayNotBeDuration:
+    'Line %{lineNumber} runs for %{value}. If “%{text}” is a time of day or a result, take it out.',
+  mayHaveParts:
+    'Line %{lineNumber} runs as well as the sets below it. If they are its parts, take it out.',
   bareMinutes:
     'Line %{lineNumber}: “%{text}” is read as %{value}. For seconds, put a colon first, like :10.',
   timeRange:
@@ -39,6 +44,8 @@ export const workoutDiagnostics = {
   conflictingRounds:
     'Line %{lineNumber} gives a second number of rounds. The first, %{value}, is used.',
   unopenedBracket: 'Line %{lineNumber} closes a bracket that was never opened.',
+  groupNameIgnored:
+    'Line %{lineNumber} may be for some swimmers only, but it has no lane of its own. Start it with one, like “Lane 2:”.',
   laneSectionEnded: 'Line %{lineNumber} starts a part that every lane swims.',
   emptyLane: 'There are no sets for lane %{value}, so the later lanes move up.',
 

@@ -66,6 +66,7 @@ test.each([
   'coach will time these',
   '2 easy, 2 fast',
   'R1 @ 2:10',
+  '5:30am Warm up 400',
   'take 10 seconds rest after each',
   '🏊',
 ])('leaves out %s and names its line', text => {

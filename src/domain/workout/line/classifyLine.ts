@@ -4,12 +4,14 @@ import {isLineEnd, omitBracketed} from '../tokens/tokenQueries';
 import type {ClassifiedLine, SourceLine, Statement} from '../types';
 import {
   isNumberedTitle,
+  isTimetableSet,
   isTitle,
   isTotal,
   isUnlabeledTotal,
   startsWithSection,
 } from './headings';
 import {readLanePrefix} from './lanePrefix';
+import {readLaneSuffix} from './laneSuffix';
 import {readStatements} from './readStatements';
 
 export function hasStatement(
@@ -33,7 +35,9 @@ function classifyTokens(tokens: Token[]): Statement[] {
     first.type === 'finding' &&
     first.code === 'notASet';
   if (isUnread) {
-    return isTitle(tokens) ? [{type: 'title'}] : statements;
+    return isTitle(tokens) && !isTimetableSet(tokens)
+      ? [{type: 'title'}]
+      : statements;
   }
   if (
     !hasStatement(statements, 'openRounds', 'closeRounds') &&
@@ -46,7 +50,7 @@ function classifyTokens(tokens: Token[]): Statement[] {
     : statements;
 }
 
-/** Reads what follows a lane prefix. With nothing to swim, the prefix starts a section. */
+/** Reads a line without its lane name. With nothing to swim, the name starts a section. */
 function classifyLaneTokens(tokens: Token[]): Statement[] {
   const statements = tokens.length > 0 ? classifyTokens(tokens) : [];
   const isSection =
@@ -65,15 +69,17 @@ export function classifyLine({
 }: SourceLine): ClassifiedLine {
   const tokens = tokenizeLine(text);
   const prefix = readLanePrefix(tokens);
+  const suffix = prefix ? null : readLaneSuffix(tokens);
+  const laneName = prefix ?? suffix;
   return {
     lineNumber,
     indent,
     followsBlankLine,
     tokens,
-    lanes: prefix?.lanes ?? null,
-    hasLanePrefix: prefix !== null,
-    statements: prefix
-      ? classifyLaneTokens(tokens.slice(prefix.end))
+    lanes: laneName?.lanes ?? null,
+    hasLaneName: laneName !== null,
+    statements: laneName
+      ? classifyLaneTokens(tokens.slice(prefix?.end, suffix?.start))
       : classifyTokens(tokens),
   };
 }

@@ -1,4 +1,4 @@
-import {MIN_TOTAL_DISTANCE} from '../set/distances';
+import {isPoolDistance, MIN_TOTAL_DISTANCE} from '../set/distances';
 import {findSetHead} from '../set/findSetHead';
 import {findRepeatHead} from '../set/setHead';
 import {hasMarkedInterval} from '../set/timePhrases';
@@ -13,6 +13,7 @@ import {
 } from '../tokens/tokenQueries';
 import {
   createVocabulary,
+  GROUP_NAMES,
   LABEL_WORDS,
   REST_WORDS,
   SECTION_WORDS,
@@ -38,11 +39,12 @@ const PRACTICE_WORDS = createVocabulary(
   TITLE_NOUNS,
 );
 const SUBTOTAL_TITLES = createVocabulary('main mainset set preset');
-/** Words that are a title on their own: `Kick`, `Swim down`. */
-const FOCUS_WORDS = createVocabulary(`
-  swim kick pull drill drills sprint sprints technique speed endurance aerobic
-  threshold work loosen down
-`);
+/** Words that are a title on their own: `Kick`, `Swim down`, `Gold`. */
+const TITLE_WORDS = createVocabulary(
+  `swim kick pull drill drills sprint sprints technique speed endurance aerobic
+  threshold work loosen down`,
+  GROUP_NAMES,
+);
 /** Words of an instruction such as `fins for this set`, which is not a title. */
 const SENTENCE_WORDS = createVocabulary(
   'this each every all whole entire between if your will is for',
@@ -135,6 +137,14 @@ export function isNumberedTitle(lineTokens: Token[]): boolean {
   return !isSet;
 }
 
+/** True for `5:30am warm up 400`, whose distance a title would hide. */
+export function isTimetableSet(tokens: Token[]): boolean {
+  return (
+    tokens[0].kind === 'clock' &&
+    omitBracketed(tokens).map(getNumber).some(isPoolDistance)
+  );
+}
+
 /** True when `tokens`, which is not a set, has the form of a title. */
 export function isTitle(tokens: Token[]): boolean {
   const words = omitBracketed(tokens).filter(isWord);
@@ -143,7 +153,7 @@ export function isTitle(tokens: Token[]): boolean {
     tokens.at(-1)?.text === ':' ||
     startsWithSection(tokens) ||
     (isShortPhrase(words) && isNumberedTitle(tokens)) ||
-    (isWord(tokens[0]) && words.every(word => isOneOf(word, FOCUS_WORDS)));
+    (isWord(tokens[0]) && words.every(word => isOneOf(word, TITLE_WORDS)));
   // A title gets no diagnostic, so it must not hide an interval or rounds.
   return (
     hasTitleForm &&

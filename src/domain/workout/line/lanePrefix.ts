@@ -1,7 +1,16 @@
 import {POOL_LENGTH} from '../set/distances';
 import type {Token} from '../tokens/tokenize';
-import {getNumber, isOneOf, skipTokens} from '../tokens/tokenQueries';
-import {createVocabulary, MULTIPLIERS} from '../tokens/vocabulary';
+import {
+  getNumber,
+  isAttached,
+  isOneOf,
+  skipTokens,
+} from '../tokens/tokenQueries';
+import {
+  createVocabulary,
+  MULTIPLIERS,
+  NUMBER_WORDS,
+} from '../tokens/vocabulary';
 import type {LaneSelection} from '../types';
 
 export interface LanePrefix {
@@ -10,15 +19,32 @@ export interface LanePrefix {
 }
 
 const LANE_LETTERS = [...'abcdefgh'];
-const LANE_NOUNS = createVocabulary('lane lanes ln group groups grp');
+export const LANE_NOUNS = createVocabulary('lane lanes ln group groups grp');
+const LANE_ABBREVIATIONS = createVocabulary('l g');
 const EVERY_LANE_WORDS = createVocabulary('all everyone everybody');
 const RANGE_SEPARATORS = createVocabulary('- to');
 const LANE_SEPARATORS = createVocabulary(', & and / +', RANGE_SEPARATORS);
+const COUNT_SUFFIXES = createVocabulary('rounds times', MULTIPLIERS);
 const PREFIX_ENDINGS = createVocabulary(': - = ,');
+
+/** True for the `L` of `L1` and the `G` of `G2`. */
+export function isLaneAbbreviation(tokens: Token[], index: number): boolean {
+  return (
+    isOneOf(tokens[index], LANE_ABBREVIATIONS) &&
+    isAttached(tokens[index + 1]) &&
+    getNumber(tokens[index + 1]) < POOL_LENGTH
+  );
+}
+
+function isLaneNoun(tokens: Token[], index: number): boolean {
+  return (
+    isOneOf(tokens[index], LANE_NOUNS) || isLaneAbbreviation(tokens, index)
+  );
+}
 
 /** The 0-based lane that a number or a letter names, or null. */
 function readLaneIndex(token: Token | undefined): number | null {
-  const laneNumber = getNumber(token);
+  const laneNumber = NUMBER_WORDS.get(token?.text ?? '') ?? getNumber(token);
   if (Number.isInteger(laneNumber) && laneNumber < POOL_LENGTH) {
     return laneNumber - 1;
   }
@@ -33,15 +59,21 @@ function readNextLaneIndex(tokens: Token[], index: number): number | null {
     return null;
   }
   const suffix = tokens[index + 2];
+  if (isLaneNoun(tokens, index + 1)) {
+    return readLaneIndex(suffix);
+  }
   const isDash = separator.text === '-' && separator.hasSpaceBefore;
   const startsSet = isDash
     ? suffix !== undefined && suffix.text !== ':'
-    : isOneOf(suffix, MULTIPLIERS);
+    : isOneOf(suffix, COUNT_SUFFIXES);
   return startsSet ? null : readLaneIndex(tokens[index + 1]);
 }
 
-/** Reads `2`, `B`, `1-3` or `1, 2 & 4` at `start`. */
-function readLaneList(tokens: Token[], start: number): LanePrefix | null {
+/** Reads `2`, `B`, `1-3`, `1/L2` or `1, 2 & 4` at `start`. */
+export function readLaneList(
+  tokens: Token[],
+  start: number,
+): LanePrefix | null {
   const lanes = new Set<number>();
   let end = start + 1;
   let laneIndex = readLaneIndex(tokens[start]);
@@ -57,14 +89,14 @@ function readLaneList(tokens: Token[], start: number): LanePrefix | null {
       }
     }
     laneIndex = nextIndex;
-    end += 2;
+    end += isLaneNoun(tokens, end + 1) ? 3 : 2;
   }
   return null;
 }
 
 function readLaneName(tokens: Token[]): LanePrefix | null {
   const [first, second] = tokens;
-  if (isOneOf(first, LANE_NOUNS)) {
+  if (isLaneNoun(tokens, 0)) {
     return readLaneList(tokens, second?.text === '#' ? 2 : 1);
   }
   const end = isOneOf(second, LANE_NOUNS) ? 2 : 1;
@@ -77,7 +109,7 @@ function readLaneName(tokens: Token[]): LanePrefix | null {
   return isName && letterIndex >= 0 ? {lanes: [letterIndex], end} : null;
 }
 
-/** Reads `Lane 2:`, `Groups 1-2:`, `B:` or `All lanes:` at the start of a line. */
+/** Reads `Lane 2:`, `L2:`, `Groups 1-2:`, `B:` or `All lanes:` at the start of a line. */
 export function readLanePrefix(tokens: Token[]): LanePrefix | null {
   const name = readLaneName(tokens);
   return name && {...name, end: skipTokens(tokens, name.end, PREFIX_ENDINGS)};

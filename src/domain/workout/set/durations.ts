@@ -6,14 +6,16 @@ import {
   isNumeric,
   isOneOf,
   isWord,
-  joinTokens,
+  skipTokens,
 } from '../tokens/tokenQueries';
 import {
   createVocabulary,
   MINUTE_UNITS,
   NUMBER_WORDS,
   SECOND_UNITS,
+  STROKE_WORDS,
 } from '../tokens/vocabulary';
+import {isPoolDistance} from './distances';
 
 export interface Duration {
   /** NaN when the time is malformed, as `1:75` is. Can be fractional. */
@@ -26,9 +28,16 @@ export interface Duration {
 export const SECONDS_PER_MINUTE = 60;
 /** `2m` is minutes, and `15m` is meters. */
 const MAX_ABBREVIATED_MINUTES = 9;
+/** A smaller number before a stroke counts reps: `on 1 min 4 fly 4 back`. */
+const MIN_TRAILING_SEC = 10;
 
 const TIME_UNITS = createVocabulary('m', MINUTE_UNITS, SECOND_UNITS);
 const SINGLE_MINUTE_WORDS = createVocabulary('the a every');
+const FRACTION_FILLERS = createVocabulary('and & a');
+const FRACTION_SECONDS = new Map([
+  ['half', 30],
+  ['quarter', 15],
+]);
 /** A colon, and the keys that are hit in its place. */
 const CLOCK_SEPARATORS = createVocabulary(': . ; l');
 
@@ -52,16 +61,21 @@ function readTrailingSeconds(
   minutes: number,
 ): Duration {
   const index = tokens[start]?.text === 'and' ? start + 1 : start;
-  const seconds = getNumber(tokens[index]);
+  const seconds =
+    NUMBER_WORDS.get(tokens[index]?.text) ?? getNumber(tokens[index]);
   const hasUnit = isOneOf(tokens[index + 1], SECOND_UNITS);
-  const startsPhrase = !isAttached(tokens[index]) && isWord(tokens[index + 1]);
+  const isBeforeStroke =
+    isOneOf(tokens[index + 1], STROKE_WORDS) &&
+    seconds >= MIN_TRAILING_SEC &&
+    !isPoolDistance(seconds);
+  const startsPhrase =
+    !isAttached(tokens[index]) && isWord(tokens[index + 1]) && !isBeforeStroke;
   const minutesSec = minutes * SECONDS_PER_MINUTE;
-  if (joinTokens(tokens.slice(start, start + 3)) === 'and a half') {
-    return {
-      seconds: minutesSec + SECONDS_PER_MINUTE / 2,
-      form: 'minutes',
-      end: start + 3,
-    };
+  const fractionIndex = skipTokens(tokens, start, FRACTION_FILLERS);
+  const fractionSec = FRACTION_SECONDS.get(tokens[fractionIndex]?.text);
+  if (fractionSec && fractionIndex > start) {
+    const end = fractionIndex + 1;
+    return {seconds: minutesSec + fractionSec, form: 'minutes', end};
   }
   if (seconds < SECONDS_PER_MINUTE && (hasUnit || !startsPhrase)) {
     const end = index + (hasUnit ? 2 : 1);

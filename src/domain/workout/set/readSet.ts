@@ -10,6 +10,7 @@ import {readInterval} from './readInterval';
 import {readStandaloneTime} from './readStandaloneTime';
 import type {SetHead} from './setHead';
 import {getTimingFindings, type SetTiming} from './setTiming';
+import {hasUnreadReps} from './unreadReps';
 
 function createSetStatements(
   tokens: Token[],
@@ -25,7 +26,10 @@ function createSetStatements(
     kind === 'rest'
       ? {labelSuffix: '', note: formatRemainder(tokens, usedRanges)}
       : describeSet(tokens, head, usedRanges);
-  const note = truncateText(fullNote, MAX_NOTE_LENGTH);
+  const note =
+    fullNote.length > MAX_NOTE_LENGTH
+      ? truncateText(fullNote, MAX_NOTE_LENGTH)
+      : fullNote;
   const draft = {
     kind,
     reps,
@@ -43,7 +47,11 @@ function createSetStatements(
     return [refusal];
   }
   const findings = getTimingFindings(timing);
-  if (head?.isAmbiguous && kind === 'timed') {
+  if (
+    head &&
+    kind === 'timed' &&
+    (head.isAmbiguous || hasUnreadReps(tokens, head, intervalsSec.length))
+  ) {
     findings.push(createFinding('ambiguousReps', {value: reps.join('/')}));
   }
   if (note !== fullNote) {

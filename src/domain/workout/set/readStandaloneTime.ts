@@ -5,7 +5,11 @@ import {
   isWord,
   omitBracketed,
 } from '../tokens/tokenQueries';
-import {createVocabulary, SWIM_WORDS} from '../tokens/vocabulary';
+import {
+  createVocabulary,
+  SECTION_WORDS,
+  SWIM_WORDS,
+} from '../tokens/vocabulary';
 import {createTiming, selectCodes, type SetTiming} from './setTiming';
 import {isBareList, type TimeList} from './timeLists';
 import {findTimePhrases, type TimePhrase} from './timePhrases';
@@ -14,6 +18,8 @@ import {findTimePhrases, type TimePhrase} from './timePhrases';
 const MAX_LEADING_WORDS = 4;
 /** From `10:00 swim` up, the time is more likely a duration than an hour. */
 const MIN_PLAIN_SWIM_SEC = 600;
+/** Few practices start between 1:00 and 3:00, and many short swims last that long. */
+const MIN_TIME_OF_DAY_SEC = 180;
 
 const PER_REP_WORDS = createVocabulary('each every between per');
 const PER_ROUND_WORDS = createVocabulary('round rounds set sets');
@@ -39,6 +45,17 @@ function mayBeStartTime(tokens: Token[], list: TimeList): boolean {
     list.hasRange ||
     (hasOnlySwim && list.durations[0].seconds < MIN_PLAIN_SWIM_SEC)
   );
+}
+
+/** True for `5:45 kick set` and `0:22:28 - swim`, which can be a timetable or a result. */
+function mayNotBeDuration(tokens: Token[], {role, list}: TimePhrase): boolean {
+  if (role === 'interval' || tokens[list.end - 1].kind !== 'clock') {
+    return false;
+  }
+  const isLong = list.durations[0].seconds > MIN_TIME_OF_DAY_SEC;
+  return role === 'rest'
+    ? isLong && list.start === 0
+    : isLong || includesOneOf(tokens, SECTION_WORDS);
 }
 
 function isTimedSwim(tokens: Token[], phrase: TimePhrase): boolean {
@@ -76,6 +93,7 @@ export function readStandaloneTime(tokens: Token[]): SetTiming | null {
   const timing = createTiming(tokens, phrase);
   const codes = selectCodes({
     missingReps: phrase.role === 'interval',
+    mayNotBeDuration: mayNotBeDuration(tokens, phrase),
     severalTimes: others.some(({isBracketed}) => !isBracketed),
   });
   return {...timing, codes: [...timing.codes, ...codes]};

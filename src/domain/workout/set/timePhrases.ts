@@ -2,7 +2,6 @@ import type {Token} from '../tokens/tokenize';
 import {
   getNumber,
   isAttached,
-  isLineEnd,
   isOneOf,
   isWord,
   skipTokens,
@@ -10,6 +9,7 @@ import {
 } from '../tokens/tokenQueries';
 import {
   BREAK_WORDS,
+  BREATHING_WORDS,
   createVocabulary,
   DISTANCE_UNITS,
   INTERVAL_NOUNS,
@@ -18,6 +18,7 @@ import {
 } from '../tokens/vocabulary';
 import {isPoolDistance} from './distances';
 import {readDuration} from './durations';
+import {hasRestSuffix, MAX_GAP_SEC} from './restSuffix';
 import {
   isBareList,
   isPerDistanceSuffix,
@@ -45,16 +46,18 @@ const INTERVAL_SUFFIXES = createVocabulary('- off', INTERVAL_NOUNS);
 const PREFIX_FILLERS = createVocabulary('the a an of for about approx : = ~');
 const SUFFIX_FILLERS = createVocabulary('of extra .');
 const REST_PREFIXES = createVocabulary('break pause', REST_WORDS);
+const REST_SUFFIXES = createVocabulary('off', REST_WORDS, BREAK_WORDS);
 
 /** Words before a time that is a goal or a result. */
 const GOAL_PREFIXES = createVocabulary(`
   in hold holding held under sub goal target aim avg average averaging than
   went time times split base best pb css + <
 `);
-/** Words after a time that is a pace, a gap or a time of day. */
-const NON_INTERVAL_SUFFIXES = createVocabulary(
-  'pace base faster slower apart behind am pm',
-);
+const PACE_SUFFIXES = createVocabulary('pace base');
+const PACE_FILLERS = createVocabulary('is at @', PREFIX_FILLERS);
+/** Words after a short time that is a difference between swims or swimmers. */
+const GAP_SUFFIXES = createVocabulary('faster slower apart behind');
+const TIME_OF_DAY_SUFFIXES = createVocabulary('am pm');
 /** Words after a bare number that counts something other than time. */
 const COUNT_SUFFIXES = createVocabulary(
   `% percent effort bpm hr rpe spm race goal speed strokes kicks breaths cycles
@@ -62,11 +65,32 @@ const COUNT_SUFFIXES = createVocabulary(
   DISTANCE_UNITS,
   PACE_WORDS,
 );
-const BREATHING_WORDS = createVocabulary('breathe breath breathing every');
 
-function isPaceOrTimeOfDay(tokens: Token[], {end}: TimeList): boolean {
+/** True for `1:10 pace`; false for `on 1:30 pace 1:10`, where the pace is the shorter time. */
+function hasPaceSuffix(tokens: Token[], {end, durations}: TimeList): boolean {
+  if (!isOneOf(tokens[end], PACE_SUFFIXES)) {
+    return false;
+  }
+  const next = readDuration(tokens, skipTokens(tokens, end + 1, PACE_FILLERS));
+  if (
+    !next ||
+    next.form === 'bare' ||
+    isOneOf(tokens[next.end], REST_SUFFIXES)
+  ) {
+    return true;
+  }
+  const [{seconds}] = durations;
+  const mayBeRest = next.seconds <= MAX_GAP_SEC && next.seconds < seconds / 2;
+  return mayBeRest || next.seconds >= seconds;
+}
+
+function isPaceOrTimeOfDay(tokens: Token[], list: TimeList): boolean {
+  const {end, durations} = list;
   return (
-    isOneOf(tokens[end], NON_INTERVAL_SUFFIXES) ||
+    hasPaceSuffix(tokens, list) ||
+    isOneOf(tokens[end], TIME_OF_DAY_SUFFIXES) ||
+    (isOneOf(tokens[end], GAP_SUFFIXES) &&
+      durations[0].seconds <= MAX_GAP_SEC) ||
     isPerDistanceSuffix(tokens, end) ||
     (tokens[end]?.text === 'per' && tokens[end + 1]?.kind === 'number')
   );
@@ -91,16 +115,6 @@ function isCount(tokens: Token[], list: TimeList): boolean {
 function isPluralDistance(tokens: Token[], {start}: TimeList): boolean {
   return (
     isPoolDistance(getNumber(tokens[start])) && tokens[start + 1]?.text === 's'
-  );
-}
-
-/** True when the rest word at `index` has a shorter time of its own: `on 1:30 rest :20`. */
-function hasOwnTime(tokens: Token[], index: number, list: TimeList): boolean {
-  const next = readDuration(tokens, index + 1);
-  return (
-    next !== null &&
-    next.seconds < list.durations[0].seconds &&
-    (next.form !== 'bare' || isLineEnd(tokens, next.end))
   );
 }
 
@@ -134,10 +148,7 @@ function classifyTime(
       prefix.text === '/' &&
       isAttached(tokens[start]));
 
-  const hasRestSuffix = isOneOf(suffix, REST_WORDS)
-    ? !hasOwnTime(tokens, suffixIndex, list)
-    : isOneOf(suffix, BREAK_WORDS) && !hasMarker && !isBareList(list);
-  if (hasRestSuffix) {
+  if (hasRestSuffix(tokens, list, suffixIndex, hasMarker)) {
     return {role: 'rest', start, end: suffixIndex + 1};
   }
   const restIndex = findRestPrefix(tokens, prefixIndex);
@@ -182,6 +193,10 @@ export function findTimePhrases(
     index = list ? list.end : index + 1;
   }
   return phrases;
+}
+
+export function getFirstSeconds({list}: TimePhrase): number {
+  return list.durations[0].seconds;
 }
 
 /** True when `tokens` has a time after a marker such as `on` or `@`. */

@@ -1,7 +1,7 @@
 import {checkLaneBounds} from '../bounds';
-import {createFinding} from '../diagnostics';
 import {hasStatement} from '../line/classifyLine';
 import type {ClassifiedLine, LaneSelection} from '../types';
+import {addFinding} from './lineQueries';
 
 interface LaneSection {
   lanes: LaneSelection;
@@ -26,7 +26,7 @@ function refuseUnknownLanes(line: ClassifiedLine): ClassifiedLine {
   return {...line, statements: [...structure, refusal]};
 }
 
-/** Gives each line without a lane prefix the lanes of the section that it is in. */
+/** Gives each line without a lane name the lanes of the section that it is in. */
 export function applyLaneSections(lines: ClassifiedLine[]): ClassifiedLine[] {
   let section: LaneSection | null = null;
   return lines
@@ -37,7 +37,7 @@ export function applyLaneSections(lines: ClassifiedLine[]): ClassifiedLine[] {
         section = lanes && {lanes, hasSet: false, hasTitle: false, endsAtTitle};
         return line;
       }
-      if (!section || line.hasLanePrefix) {
+      if (!section || line.hasLaneName) {
         return line;
       }
       const isTitle = hasStatement(statements, 'title');
@@ -48,10 +48,7 @@ export function applyLaneSections(lines: ClassifiedLine[]): ClassifiedLine[] {
         !section.hasTitle
       ) {
         section = null;
-        return {
-          ...line,
-          statements: [...statements, createFinding('laneSectionEnded')],
-        };
+        return addFinding(line, 'laneSectionEnded');
       }
       section.hasTitle ||= isTitle;
       section.hasSet ||= hasStatement(statements, 'set');

@@ -3,25 +3,19 @@ import {hasStatement} from '../line/classifyLine';
 import {hasOnlyAmounts} from '../line/headings';
 import {isPoolDistance} from '../set/distances';
 import {getNumber, isNumeric, omitBracketed} from '../tokens/tokenQueries';
-import type {ClassifiedLine, SetDraft, Statement} from '../types';
-
-/** The set in `statements` when they are one set and its findings, or null. */
-function getOnlySet(statements: Statement[]): SetDraft | null {
-  const [first, ...others] = statements;
-  return first?.type === 'set' && others.every(({type}) => type === 'finding')
-    ? first.draft
-    : null;
-}
+import type {ClassifiedLine} from '../types';
+import {getSingleSet} from './lineQueries';
 
 /** True for `25 drill / 25 swim` under `8x50 on 1:00`. */
 function isBreakdown(
   line: ClassifiedLine,
   previousLine: ClassifiedLine,
 ): boolean {
-  const draft = getOnlySet(line.statements);
-  const previousDraft = getOnlySet(previousLine.statements);
+  const draft = getSingleSet(line);
+  const previousDraft = getSingleSet(previousLine);
   if (
     line.followsBlankLine ||
+    hasStatement(line.statements, 'title') ||
     draft?.kind !== 'untimed' ||
     draft.reps[0] > 1 ||
     previousDraft?.kind !== 'timed'
@@ -57,7 +51,7 @@ function sumSectionDistance(lines: ClassifiedLine[], start: number): number {
 function isSubtotal(lines: ClassifiedLine[], index: number): boolean {
   const {statements, tokens} = lines[index];
   const draft =
-    statements[0].type === 'title' ? getOnlySet(statements.slice(1)) : null;
+    statements[0].type === 'title' ? getSingleSet(lines[index]) : null;
   return (
     draft?.kind === 'untimed' &&
     hasOnlyAmounts(tokens.slice(tokens.findIndex(isNumeric))) &&

@@ -43,7 +43,7 @@ export function endsBeforeLine(
   const isIndented = line.indent > group.line.indent;
   const startsPart =
     hasStatement(line.statements, 'title', 'laneSection') ||
-    (line.hasLanePrefix && group.line.hasLanePrefix);
+    (line.hasLaneName && group.line.hasLaneName);
   return group.endsAt === 'undecided'
     ? startsPart && !isIndented
     : startsPart ||

@@ -56,17 +56,23 @@ describe('lists', () => {
 });
 
 describe('lane prefixes', () => {
-  test.each(['Lane 2:', 'Group 2:', 'Lane 2 -', 'Group B', 'B:'])(
-    'gives a set after %s to that lane only',
-    prefix => {
-      const result = parseLines(`${prefix} 4 x 25 on :30`, '200 on 4:00');
+  test.each([
+    'Lane 2:',
+    'Group 2:',
+    'Lane 2 -',
+    'Group B',
+    'B:',
+    'L2:',
+    'G2',
+    'Lane two:',
+  ])('gives a set after %s to that lane only', prefix => {
+    const result = parseLines(`${prefix} 4 x 25 on :30`, '200 on 4:00');
 
-      expect(formatLanes(result)).toEqual([
-        '[1x200 4:00]',
-        '[4x25 0:30, 1x200 4:00]',
-      ]);
-    },
-  );
+    expect(formatLanes(result)).toEqual([
+      '[1x200 4:00]',
+      '[4x25 0:30, 1x200 4:00]',
+    ]);
+  });
 
   test('spreads a list over the lanes of its prefix', () => {
     const result = parseLines(
@@ -78,6 +84,19 @@ describe('lane prefixes', () => {
       '[1x200 3:00]',
       '[6x50 0:50]',
       '[6x50 0:55]',
+    ]);
+  });
+
+  test('reads a prefix that repeats its noun', () => {
+    expect(formatLanes(parseLines('L1/L2: 6x50 on :50'))).toEqual([
+      '[6x50 0:50]',
+      '[6x50 0:50]',
+    ]);
+  });
+
+  test('reads a count of rounds after a prefix as no lane', () => {
+    expect(formatLanes(parseLines('Lane 1, 3 rounds', '6x50 on :50'))).toEqual([
+      '3[6x50 0:50]',
     ]);
   });
 
@@ -117,11 +136,44 @@ describe('lane prefixes', () => {
   });
 });
 
+describe('lane suffixes', () => {
+  test.each(['(lanes 1-2)', 'lanes 1 & 2', '- for lanes 1-2 only'])(
+    'gives a set before %s to those lanes only',
+    suffix => {
+      const result = parseLines(
+        `8x100 on 1:20 ${suffix}`,
+        '6x100 on 1:40 lane 3',
+      );
+
+      expect(formatLanes(result)).toEqual([
+        '[8x100 1:20]',
+        '[8x100 1:20]',
+        '[6x100 1:40]',
+      ]);
+      expect(result.diagnostics).toEqual([]);
+    },
+  );
+
+  test.each([
+    '8x100 @ 1:30 (1:45 for lane 3)',
+    '8x100 @ 1:30 or 1:45 lane 3',
+    '8x100 @ 1:30 with fins (lane 3)',
+    '8x100 @ 1:30 in lane 3',
+    '8x100 @ 1:30 (lane 7)',
+  ])('gives %s to every lane, with a warning', text => {
+    const result = parseLines(text);
+
+    expect(formatLanes(result)).toEqual(['[8x100 1:30]']);
+    expect(formatDiagnostics(result)).toContain('1 groupNameIgnored');
+  });
+});
+
 describe('lane sections', () => {
   test.each([
     ['Lane 1:', 'Lane 2:'],
     ['Group 1 (fast)', 'Group 2'],
     ['A:', 'B:'],
+    ['Gold (lane 1)', 'Silver (lane 2):'],
   ])('starts sections at %s and %s, after shared sets', (first, second) => {
     const result = parseLines(
       '200 on 4:00',

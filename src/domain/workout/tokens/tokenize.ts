@@ -1,3 +1,4 @@
+import {convertNumberWords} from './numberWords';
 import {CLOSING_BRACKETS, OPENING_BRACKETS} from './vocabulary';
 
 type TokenKind = 'number' | 'clock' | 'word' | 'symbol';
@@ -81,5 +82,5 @@ export function tokenizeLine(text: string): Token[] {
     });
     previousEnd = TOKEN.lastIndex;
   }
-  return markBrackets(tokens);
+  return markBrackets(convertNumberWords(tokens));
 }

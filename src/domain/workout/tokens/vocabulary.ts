@@ -35,6 +35,12 @@ export const REST_WORDS = createVocabulary('rest rests resting r ri sr rst');
 /** Words that mean rest only beside a time that has no interval marker. */
 export const BREAK_WORDS = createVocabulary('break pause recovery rec between');
 export const PACE_WORDS = createVocabulary('pace base tempo rp');
+export const BREATHING_WORDS = createVocabulary(
+  'breathe breath breathing every',
+);
+export const ALTERNATION_WORDS = createVocabulary(
+  'alt alternate alternating odd odds even evens',
+);
 
 export const STROKE_WORDS = createVocabulary(`
   free freestyle fr fs fc crawl back backstroke bk breast breaststroke br brst
@@ -66,6 +72,13 @@ export const LEAD_IN_WORDS = createVocabulary(
   'a an the then and do go finish with timed fins paddles buoy snorkel board',
   SWIM_WORDS,
 );
+
+/** Common names of a group of swimmers. */
+export const GROUP_NAMES = createVocabulary(`
+  gold silver bronze platinum red blue green white black yellow orange purple
+  advanced intermediate beginner beginners novice elite senior seniors junior
+  juniors varsity jv boys girls men women triathletes level distance a b c d
+`);
 
 export const NUMBER_WORDS: ReadonlyMap<string, number> = new Map(
   'one two three four five six seven eight nine ten eleven twelve'
