@@ -3,7 +3,7 @@ import {Text, View} from 'react-native';
 
 import {ClockFace} from 'components/ClockFace';
 import {SegmentBar} from 'components/SegmentBar';
-import {getStepProgress, hasNotes} from 'domain/progress';
+import {getStepProgress} from 'domain/progress';
 import type {Lane} from 'domain/types';
 import {useLaneClock} from 'hooks/useClock';
 import {describeLaneForSpeech} from 'i18n/describeLane';
@@ -81,7 +81,7 @@ export function Tile({lane, scale, hasRoomForNote}: Props): ReactElement {
         dimsWhenStopped={false}
         style={styles.clock}
       />
-      {hasRoomForNote && hasNotes(lane.blocks) && (
+      {hasRoomForNote && note !== '' && (
         <View style={styles.noteBox}>
           <Text
             allowFontScaling={false}
