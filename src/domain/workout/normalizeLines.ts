@@ -1,8 +1,7 @@
-import {removeUnpairedSurrogates} from '../text';
+import {removeUnpairedSurrogates, splitLines} from '../text';
 import type {SourceLine} from './types';
 
 const TAB_WIDTH = 4;
-const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const BULLET = /^[-*+>•◦‣⁃∙·▪▫■□●○◆►▸→➢➤✓✔☐\uf0a7\uf0b7]+\s?/;
 const LIST_NUMBER = /^\(?(\d\d?|[a-z])[.)](\s|$)/;
 const DIVIDER = /^[\s=_~#*.-]*$/;
@@ -17,7 +16,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/[“”]|''/g, '"'],
   [/[×✕✖]/g, 'x'],
   // Markdown headings, emphasis and table borders.
-  [/^#+ /gm, '= '],
+  [/^#+ /, '= '],
   [/\*\*|__/g, ''],
   [/\|/g, ' '],
 ];
@@ -47,8 +46,8 @@ function measureIndent(line: string): number {
 /** Splits `text` into lowercase lines. A divider such as `-----` counts as blank. */
 export function normalizeLines(text: string): SourceLine[] {
   const lines: SourceLine[] = [];
-  normalizeCharacters(text)
-    .split(LINE_BREAK)
+  splitLines(text)
+    .map(normalizeCharacters)
     .forEach((rawLine, index) => {
       const line = [BULLET, LIST_NUMBER].reduce(removeListMarker, rawLine);
       if (!DIVIDER.test(line)) {
