@@ -1,10 +1,10 @@
-import {type ReactElement, useId} from 'react';
+import {memo, type ReactElement, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
 import {primaryGradient} from 'theme/tokens';
 
-export function PrimaryGradient(): ReactElement {
+export const PrimaryGradient = memo(function PrimaryGradient(): ReactElement {
   const gradientId = useId();
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -24,4 +24,4 @@ export function PrimaryGradient(): ReactElement {
       </Svg>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {View} from 'react-native';
 
@@ -19,7 +19,7 @@ const SWATCH_COLORS = Object.keys(laneColors) as LaneColor[];
 /** Below this screen width, eight full-size touch targets need two rows. */
 const MIN_ONE_ROW_WIDTH = 375;
 
-export function NameField({
+export const NameField = memo(function NameField({
   control,
   defaultName,
 }: {
@@ -38,9 +38,9 @@ export function NameField({
       lengthLimit={MAX_LANE_NAME_LENGTH}
     />
   );
-}
+});
 
-export function ColorField({
+export const ColorField = memo(function ColorField({
   control,
 }: {
   control: PracticeFormControl;
@@ -83,4 +83,4 @@ export function ColorField({
       })}
     </View>
   );
-}
+});

@@ -4,7 +4,7 @@ import type {NativeScrollEvent, NativeSyntheticEvent} from 'react-native';
 import type {Block} from 'domain/types';
 
 /** More than the tallest screen shows. */
-const PAGE_ROW_COUNT = 28;
+const PAGE_ROW_COUNT = 24;
 /** A block's header and its Add Set row. */
 const BLOCK_FRAME_ROW_COUNT = 2;
 
