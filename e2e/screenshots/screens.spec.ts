@@ -59,6 +59,8 @@ for (const {width, height, insets} of DEVICES) {
       test(`${laneCount} lanes`, async ({app}) => {
         await app.launch({lanes: sampleData.lanes.slice(0, laneCount)});
         await captureScreen(app, `home-${laneCount}`);
+        await app.pressButton('Play All');
+        await app.setElapsedSec(12);
         await app.pressButton('Scoreboard');
         await captureScreen(app, `scoreboard-${laneCount}`);
       });

@@ -2,7 +2,7 @@ export const workout = {
   title: 'Type a Workout',
   field: 'Workout',
   placeholder:
-    'Type or paste a workout, one set a line:\n\n400 easy\n8 x 100 free on 1:20/1:30/1:45\nrest 1:00',
+    'Type or paste, one set a line:\n\n400 easy\n8 x 100 free on 1:20/1:30/1:45\nrest 1:00',
   emptyPreview:
     'Each lane’s practice appears here as you type. Nothing changes until you tap Load.',
   seeExamples: 'See Examples',

@@ -21,7 +21,8 @@ function getColumnCount(
     return 1;
   }
   if (width > height) {
-    return Math.ceil(Math.sqrt(laneCount));
+    const fitsOneRow = laneCount <= 3 && height < breakpoints.medium;
+    return fitsOneRow ? laneCount : Math.ceil(Math.sqrt(laneCount));
   }
   return laneCount > 3 ? 2 : 1;
 }
