@@ -23,13 +23,14 @@ export function useScreenLayout(): ScreenLayout {
   // The root's own frame: on iOS the window size can be an external display's.
   const {width, height} = useSafeAreaFrame();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const isTablet = Math.min(width, height) >= breakpoints.medium;
   return {
     width,
     height,
     fontScale,
     isLandscape: width > height,
-    isTablet: Math.min(width, height) >= breakpoints.medium,
-    isShort: height < SHORT_HEIGHT,
+    isTablet,
+    isShort: !isTablet && height < SHORT_HEIGHT,
     isNarrow: width / fontScale < NARROW_WIDTH,
   };
 }
