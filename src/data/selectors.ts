@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {mergeBlocks} from 'domain/mergeEdits';
+import {hasSameContent, mergeBlocks} from 'domain/mergeEdits';
 import type {Block, Lane} from 'domain/types';
 import {resolveWatchLaneIds} from 'domain/watchLanes';
 
@@ -31,4 +31,9 @@ export const selectDraftBlocks = createSelector(
   [(state: RootState) => state.draft, selectSavedBlocks],
   (draft, savedBlocks) =>
     mergeBlocks(draft.baseBlocks, draft.editedBlocks, savedBlocks),
+);
+
+export const selectHasEditedBlocks = createSelector(
+  [selectDraftBlocks, selectSavedBlocks],
+  (draftBlocks, savedBlocks) => !hasSameContent(draftBlocks, savedBlocks),
 );

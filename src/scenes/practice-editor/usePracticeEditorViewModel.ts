@@ -3,13 +3,12 @@ import {v4 as createId} from 'uuid';
 
 import {
   selectDraftBlocks,
+  selectHasEditedBlocks,
   selectLanes,
-  selectSavedBlocks,
 } from 'data/selectors';
 import {editDraft} from 'data/thunks/draftThunks';
 import {createBlock, insertBlock, moveBlock} from 'domain/blockEdits';
 import {getDefaultLaneName, getFirstUnusedColor} from 'domain/laneList';
-import {hasSameContent} from 'domain/mergeEdits';
 import type {Block, LaneColor} from 'domain/types';
 import {useAppDispatch, useAppSelector} from 'hooks/useStore';
 import {useAppNavigation} from 'scenes/routes';
@@ -42,10 +41,7 @@ export function usePracticeEditorViewModel(): PracticeEditorViewModel {
   const laneId = useAppSelector(state => state.draft.laneId);
   const lanes = useAppSelector(selectLanes);
   const blocks = useAppSelector(selectDraftBlocks);
-  const hasEditedBlocks = useAppSelector(
-    state =>
-      !hasSameContent(selectDraftBlocks(state), selectSavedBlocks(state)),
-  );
+  const hasEditedBlocks = useAppSelector(selectHasEditedBlocks);
   const lane = lanes.find(({id}) => id === laneId);
   const otherLanes = lanes.filter(({id}) => id !== laneId);
   const defaultName = getDefaultLaneName(otherLanes);
