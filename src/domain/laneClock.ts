@@ -72,6 +72,8 @@ export function getLaneClock(lane: Lane, nowMs: number): LaneClock {
 
   const elapsedMs = (run.pausedAtMs ?? nowMs) - run.anchorMs;
   const leadMs = storedStep.startOffsetSec * 1000 - elapsedMs;
+  // A stored step at offset 0 is left to wait for its start, which keeps a
+  // leading untimed step finished.
   const isSystemClockSetBack = elapsedMs < 0 && leadMs > MAX_START_LEAD_MS;
   if (isSystemClockSetBack && storedStep.startOffsetSec > 0) {
     return createStepClock(run.status, getStep(blocks, 0), 0);

@@ -2,7 +2,7 @@
 // is the editor's copy, and `current` is the value now, which another writer
 // may have changed.
 import {findExceededLimit} from './blockEdits';
-import {changeInterval} from './swimSet';
+import {clampMinInterval} from './swimSet';
 import type {Block, SwimSet} from './types';
 
 export function hasSameContent<Value>(first: Value, second: Value): boolean {
@@ -46,8 +46,7 @@ function mergeLists<Item extends {id: string}>(
 }
 
 function mergeSet(base: SwimSet, edited: SwimSet, current: SwimSet): SwimSet {
-  const merged = mergeFields(base, edited, current);
-  return changeInterval(merged, merged.intervalSec);
+  return clampMinInterval(mergeFields(base, edited, current));
 }
 
 function mergeBlock(base: Block, edited: Block, current: Block): Block {

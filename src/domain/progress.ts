@@ -44,14 +44,14 @@ export function getTimeLeft({blocks, run}: Lane, clock: StepClock): TimeLeft {
   const stepElapsedSec = isAdvancing
     ? Math.floor(clock.stepElapsedMs / 1000)
     : 0;
-  const nextStep =
+  const fromStep =
     getLanePhase(clock) === 'untimed'
       ? findStep(blocks, clock.stepIndex + 1)
       : clock.step;
   return {
     remainingSec: totalSec - clock.step.startOffsetSec - stepElapsedSec,
     hasUntimedStepsAhead:
-      nextStep !== null && findNextUntimedStep(blocks, nextStep) !== null,
+      fromStep !== null && findNextUntimedStep(blocks, fromStep) !== null,
     endsAtMs: isAdvancing ? run.anchorMs + totalSec * 1000 : null,
   };
 }

@@ -67,12 +67,18 @@ export function getClockDirection(set: SwimSet): ClockDirection {
   }
 }
 
-/** Sets `intervalSec`, clamped to its bounds, and keeps `minIntervalSec` at or below it. */
-export function changeInterval(set: SwimSet, intervalSec: number): SwimSet {
-  const clampedSec = clamp(intervalSec, INTERVAL_SEC_BOUNDS);
+/** Lowers `minIntervalSec` to `intervalSec` when it is above it. */
+export function clampMinInterval(set: SwimSet): SwimSet {
   return {
     ...set,
-    intervalSec: clampedSec,
-    minIntervalSec: Math.min(set.minIntervalSec, clampedSec),
+    minIntervalSec: Math.min(set.minIntervalSec, set.intervalSec),
   };
+}
+
+/** Sets `intervalSec`, clamped to its bounds, and keeps `minIntervalSec` at or below it. */
+export function changeInterval(set: SwimSet, intervalSec: number): SwimSet {
+  return clampMinInterval({
+    ...set,
+    intervalSec: clamp(intervalSec, INTERVAL_SEC_BOUNDS),
+  });
 }

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 export interface StorageStatus {
-  /** A read was rejected at launch, so storage may hold records that the store lacks. */
+  /** A read was rejected, so storage may hold records that the store lacks. */
   hasReadFailure: boolean;
   /** The latest write left at least one record unsaved. */
   hasWriteFailure: boolean;

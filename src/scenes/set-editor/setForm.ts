@@ -14,7 +14,7 @@ import {
   parseSignedInput,
   type SignedInput,
 } from 'domain/signedInput';
-import {changeInterval} from 'domain/swimSet';
+import {clampMinInterval} from 'domain/swimSet';
 import {truncateText} from 'domain/text';
 import {
   CLOCK_DIRECTIONS,
@@ -101,14 +101,11 @@ export const setFormResolver = joiResolver(setFormSchema);
 
 function applySetFields(set: SwimSet, fields: Partial<SwimSet>): SwimSet {
   const editedSet = {...set, ...fields};
-  return changeInterval(
-    {
-      ...editedSet,
-      label: editedSet.label || undefined,
-      note: editedSet.note || undefined,
-    },
-    editedSet.intervalSec,
-  );
+  return clampMinInterval({
+    ...editedSet,
+    label: editedSet.label || undefined,
+    note: editedSet.note || undefined,
+  });
 }
 
 /** `set` with the values of the valid `form`. */
